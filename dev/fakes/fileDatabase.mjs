@@ -1,0 +1,66 @@
+import sqlite from 'node-sqlite3-wasm';
+import { createSqliteApi } from './sqliteApi.mjs';
+
+const WRITE_PATTERN =
+  /\b(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT)\b|user_version\s*=/;
+
+function openConnection(filePath) {
+  const connection = new sqlite.Database(filePath);
+  // node-sqlite3-wasm supports WAL only with an exclusive lock. It also enables
+  // foreign_keys by default, which expo-sqlite doesn't.
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF');
+  return connection;
+}
+
+/** Creates a `database` adapter that opens the SQLite file `filePath` on first use. */
+export function createFileDatabase(filePath) {
+  let connection = null;
+  let isClosed = false;
+  let writeCount = 0;
+  let failingWriteNumber = null;
+
+  function getConnection(sql) {
+    if (isClosed) {
+      throw new Error(`Access to closed resource: database "${filePath}"`);
+    }
+    if (WRITE_PATTERN.test(sql)) {
+      writeCount += 1;
+      if (writeCount === failingWriteNumber) {
+        throw new Error('database or disk is full');
+      }
+    }
+    connection ??= openConnection(filePath);
+    return connection;
+  }
+
+  function closeDatabase() {
+    connection?.close();
+    connection = null;
+    isClosed = true;
+  }
+
+  return {
+    ...createSqliteApi({
+      executeScript: sql => getConnection(sql).exec(sql),
+      queryRows: (sql, parameters) => getConnection(sql).all(sql, parameters),
+      runStatement(sql, parameters) {
+        const result = getConnection(sql).run(sql, parameters);
+        return {
+          changes: result.changes,
+          lastInsertRowId: result.lastInsertRowid,
+        };
+      },
+    }),
+    closeDatabase,
+    reopenDatabase() {
+      closeDatabase();
+      isClosed = false;
+      failingWriteNumber = null;
+    },
+    getWriteCount: () => writeCount,
+    /** Makes one write throw before it runs; `writeNumber` 1 is the next write. */
+    failWrite(writeNumber) {
+      failingWriteNumber = writeCount + writeNumber;
+    },
+  };
+}
