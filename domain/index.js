@@ -1,3 +1,5 @@
+export * from './src/countFormatting.js';
+export * from './src/documentSettings.js';
 export * from './src/enumerations.js';
 export * from './src/inspectionRules.js';
 export * from './src/labelFormatValidation.js';
@@ -6,5 +8,7 @@ export * from './src/limits.js';
 export * from './src/localDates.js';
 export * from './src/normalization.js';
 export * from './src/planComparison.js';
+export * from './src/quantityList/renderQuantityListHtml.js';
+export * from './src/sampleLabels.js';
 export * from './src/scanClassification.js';
 export * from './src/scanDescription.js';
