@@ -1,0 +1,33 @@
+import { MAX_MEMO_LENGTH } from '@tallybay/domain';
+import DateField from './DateField';
+import TextField from './TextField';
+
+const MEMO_LIMIT_HINT = `A memo holds up to ${MAX_MEMO_LENGTH} characters.`;
+
+export default function InspectionDetailsFields({
+  details,
+  onChange,
+  DatePicker,
+}) {
+  return (
+    <>
+      <DateField
+        label="Shipping date"
+        value={details.shipDate}
+        onChange={shipDate => onChange({ ...details, shipDate })}
+        DatePicker={DatePicker}
+      />
+      <TextField
+        label="Memo (optional)"
+        placeholder="Truck, route or handling notes"
+        hint={details.memo.length >= MAX_MEMO_LENGTH ? MEMO_LIMIT_HINT : null}
+        value={details.memo}
+        onChangeText={memo => onChange({ ...details, memo })}
+        maxLength={MAX_MEMO_LENGTH}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { palette, tones } from '../theme/palette';
+import { spacing } from '../theme/spacing';
+import { surfaces } from '../theme/surfaces';
+import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
+import AppText from './AppText';
+
+export default function MetricsCard({ metrics }) {
+  return (
+    <View style={[surfaces.card, styles.card]}>
+      {metrics.map(({ label, value, tone }, index) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${value}`}
+          style={[styles.cell, index > 0 && styles.dividedCell]}
+        >
+          <AppText
+            variant="count"
+            color={tone ? tones[tone].foreground : palette.navy}
+            adjustsFontSizeToFit
+            numberOfLines={1}
+          >
+            {value}
+          </AppText>
+          <AppText
+            variant="secondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingVertical: spacing.md },
+  cell: { alignItems: 'center', flex: 1, paddingHorizontal: spacing.xs },
+  dividedCell: { borderLeftColor: palette.border, borderLeftWidth: 1 },
+  label: { textAlign: 'center' },
+});
