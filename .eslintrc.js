@@ -1,4 +1,4 @@
-const REDUX_IMPORTS = ['react-redux', '@reduxjs/toolkit', '**/store/*'];
+const REDUX_IMPORTS = ['react-redux', '@reduxjs/toolkit', '**/store'];
 const USER_INTERFACE_IMPORTS = [
   '**/screens/*',
   '**/navigation/*',

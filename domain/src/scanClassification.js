@@ -93,8 +93,9 @@ function classifyLabel(raw, context) {
   const rawKey = getLabelKey(raw);
   const countedScan = queries.findCountedScanByRaw(rawKey);
   if (countedScan) {
-    const storeCode = countedScan.store.code;
-    return { ...countedScan, result: 'duplicate', storeCode };
+    const { labelFormatId, store, serial } = countedScan;
+    const storeCode = store.code;
+    return { result: 'duplicate', labelFormatId, store, storeCode, serial };
   }
 
   const parsedLabel = parseLabel(raw, customer.labelFormats);
