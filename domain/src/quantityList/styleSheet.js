@@ -33,12 +33,13 @@ h1 { flex: 1; ${renderFont(TEXT_STYLES.title)} }
 .details { display: flex; flex-wrap: wrap; padding: ${SECTION_GAP}pt 0; }
 .details p { width: 50%; padding-right: ${CELL_PADDING}pt; }
 .details .wide { width: 100%; }
-table { width: 100%; table-layout: fixed; border-spacing: 0; }
-th, td { padding: ${CELL_PADDING}pt; border-bottom: ${border} #b5b5b5; text-align: left; vertical-align: top; }
-th, .total td { border-color: #000; font-weight: bold; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; border-bottom: ${border}; }
+th, td { padding: ${CELL_PADDING}pt; text-align: left; vertical-align: top; }
+td { border-top: ${border} #b5b5b5; }
+tr:first-child td, .total td { border-color: #000; }
 .code { width: ${CODE_COLUMN_WIDTH}pt; }
 .count { width: ${COUNT_COLUMN_WIDTH}pt; text-align: right; font-variant-numeric: tabular-nums; }
-.cases { font-weight: bold; }
+.cases, .total { font-weight: bold; }
 .large { ${renderFont(TEXT_STYLES.large)} }
 .serials td { padding: ${CELL_PADDING / 2}pt 0 0; border: 0; ${renderFont(TEXT_STYLES.small)} }
 .serials div { display: flex; }
