@@ -1,0 +1,26 @@
+.metrics {
+  display: flex;
+  flex-wrap: wrap;
+  row-gap: var(--mantine-spacing-md);
+  margin: 0;
+}
+
+.metric {
+  display: flex;
+  flex: 1 1 8rem;
+  flex-direction: column-reverse;
+  justify-content: flex-end;
+  padding-inline: var(--mantine-spacing-sm);
+  text-align: center;
+
+  & + & {
+    border-inline-start: 1px solid var(--mantine-color-gray-3);
+  }
+}
+
+.value {
+  font-size: 1.625rem;
+  font-variant-numeric: tabular-nums;
+  font-weight: 800;
+  line-height: 1.3;
+}

@@ -1,0 +1,52 @@
+.button {
+  font-weight: 700;
+
+  &[data-size='md'] {
+    min-width: 6.875rem;
+    font-size: 0.9375rem;
+  }
+
+  &[data-variant='outline']:not(:hover, :disabled) {
+    background-color: var(--mantine-color-white);
+  }
+}
+
+.inputLabel {
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 400;
+}
+
+.inputError {
+  font-weight: 600;
+}
+
+.modalTitle {
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 800;
+  line-height: 1.3;
+  overflow-wrap: anywhere;
+}
+
+.table {
+  font-size: 0.9375rem;
+  font-variant-numeric: tabular-nums;
+}
+
+.tableHeader {
+  background-color: var(--mantine-color-gray-1);
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.tab {
+  color: var(--mantine-color-dimmed);
+  font-size: 0.9375rem;
+  font-weight: 700;
+
+  &[data-active] {
+    color: var(--mantine-color-navy-6);
+  }
+}

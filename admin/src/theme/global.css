@@ -1,0 +1,4 @@
+body {
+  background-color: var(--mantine-color-gray-0);
+  overflow-wrap: break-word;
+}

@@ -1,0 +1,16 @@
+import process from 'node:process';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const serverUrl = process.env.SERVER_URL || 'http://127.0.0.1:3000';
+
+export default defineConfig({
+  plugins: [react()],
+  clearScreen: false,
+  server: {
+    host: '127.0.0.1',
+    strictPort: true,
+    // The server's CSRF check compares Origin with Host, so Host stays unchanged.
+    proxy: { '/api': { target: serverUrl, changeOrigin: false } },
+  },
+});
