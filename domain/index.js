@@ -6,6 +6,7 @@ export * from './src/labelFormatValidation.js';
 export * from './src/labelParsing.js';
 export * from './src/limits.js';
 export * from './src/localDates.js';
+export * from './src/money.js';
 export * from './src/normalization.js';
 export * from './src/planComparison.js';
 export * from './src/quantityList/renderQuantityListHtml.js';
