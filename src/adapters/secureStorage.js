@@ -1,0 +1,25 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+
+// A keychain service holds one password, so each key is its own service.
+export const secureStorage = {
+  async getItem(key) {
+    const credentials = await getGenericPassword({ service: key });
+    return credentials ? credentials.password : null;
+  },
+  async setItem(key, value) {
+    await setGenericPassword(key, value, {
+      service: key,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  async removeItem(key) {
+    await resetGenericPassword({ service: key });
+  },
+};
