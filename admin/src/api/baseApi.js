@@ -9,6 +9,14 @@ export function serializeParams(params) {
   return new URLSearchParams(entries).toString();
 }
 
+/**
+ * An `invalidatesTags` option. A plain array also invalidates after a failure,
+ * and a failed refetch would replace the form that holds the admin's text.
+ */
+export function invalidateOnSuccess(tags) {
+  return (result, error) => (error ? [] : tags);
+}
+
 const sendRequest = fetchBaseQuery({
   baseUrl: '/api',
   paramsSerializer: serializeParams,
@@ -27,18 +35,6 @@ export const baseApi = createApi({
   baseQuery: sendSessionRequest,
   // Terminals and other admins change the data, so every page loads it anew.
   keepUnusedDataFor: 0,
-  tagTypes: [
-    'Session',
-    'Customer',
-    'Store',
-    'LabelFormat',
-    'DocumentSetting',
-    'Terminal',
-    'User',
-    'Admin',
-    'Inspection',
-    'ShippingPlan',
-    'Billing',
-  ],
+  tagTypes: ['Session', 'Record', 'Inspection', 'ShippingPlan', 'Billing'],
   endpoints: () => ({}),
 });

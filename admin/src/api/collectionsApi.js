@@ -1,13 +1,6 @@
-import { baseApi } from './baseApi.js';
+import { baseApi, invalidateOnSuccess } from './baseApi.js';
 
-const REQUEST_PAGE_SIZE = 500;
-const TAGS_BY_COLLECTION = {
-  customers: 'Customer',
-  'label-formats': 'LabelFormat',
-  'document-settings': 'DocumentSetting',
-  terminals: 'Terminal',
-  users: 'User',
-};
+const REQUEST_PAGE_SIZE = 1000;
 
 async function fetchAllPages(collection, sendRequest) {
   const records = [];
@@ -24,14 +17,47 @@ async function fetchAllPages(collection, sendRequest) {
   }
 }
 
-export const { useListAllRecordsQuery } = baseApi.injectEndpoints({
+// `collection` is a path under /api, such as `users` or `customers/<id>/stores`.
+// Records show each other's names and counts, so all of them share one tag.
+export const {
+  useListRecordsQuery,
+  useListAllRecordsQuery,
+  useGetRecordQuery,
+  useLazyGetRecordQuery,
+  useSaveRecordMutation,
+  useReleaseTerminalMutation,
+  useGetMastersQuery,
+  useGetSetupChecklistQuery,
+} = baseApi.injectEndpoints({
   endpoints: build => ({
+    listRecords: build.query({
+      query: ({ collection, ...params }) => ({ url: collection, params }),
+      providesTags: ['Record'],
+    }),
     listAllRecords: build.query({
       queryFn: (collection, api, extraOptions, sendRequest) =>
         fetchAllPages(collection, sendRequest),
-      providesTags: (records, error, collection) => [
-        TAGS_BY_COLLECTION[collection],
-      ],
+      providesTags: ['Record'],
+    }),
+    getRecord: build.query({
+      query: ({ collection, id }) => `${collection}/${encodeURIComponent(id)}`,
+      providesTags: ['Record'],
+    }),
+    saveRecord: build.mutation({
+      query: ({ collection, id, ...body }) =>
+        id
+          ? { url: `${collection}/${id}`, method: 'PATCH', body }
+          : { url: collection, method: 'POST', body },
+      invalidatesTags: invalidateOnSuccess(['Record', 'Session']),
+    }),
+    releaseTerminal: build.mutation({
+      query: id => ({ url: `terminals/${id}/release`, method: 'POST' }),
+      invalidatesTags: invalidateOnSuccess(['Record']),
+    }),
+    getMasters: build.query({ query: () => 'masters' }),
+    getSetupChecklist: build.query({
+      query: () => 'setup-checklist',
+      providesTags: ['Record'],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi.js';
+import { baseApi, invalidateOnSuccess } from './baseApi.js';
 
 function describeRecoveryError(error) {
   const recoveryCode =
@@ -23,7 +23,7 @@ export const {
     }),
     logIn: build.mutation({
       query: body => ({ url: 'sessions', method: 'POST', body }),
-      invalidatesTags: session => (session ? ['Session'] : []),
+      invalidatesTags: invalidateOnSuccess(['Session']),
     }),
     logOut: build.mutation({
       async queryFn(argument, api, extraOptions, sendRequest) {

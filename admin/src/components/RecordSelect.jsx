@@ -1,10 +1,5 @@
 import { Select } from '@mantine/core';
-import { useListAllRecordsQuery } from '../api/collectionsApi.js';
-
-function createOption({ id, name, displayName, title, active }) {
-  const label = name ?? displayName ?? title;
-  return { value: id, label: active ? label : `${label} (inactive)` };
-}
+import { useRecordOptions } from '../hooks/useRecordOptions.js';
 
 /** A searchable select of one `collection`'s records. `value` is an id or `''`. */
 export default function RecordSelect({
@@ -13,30 +8,18 @@ export default function RecordSelect({
   onChange,
   ...selectProps
 }) {
-  const query = useListAllRecordsQuery(collection);
-
-  function getEmptyMessage() {
-    if (query.isFetching) {
-      return 'Loading…';
-    }
-    return query.isError ? 'Couldn’t load the list' : 'Nothing found';
-  }
+  const options = useRecordOptions(collection);
 
   return (
     <Select
-      searchable
-      selectFirstOptionOnChange
-      data={query.data?.map(createOption) ?? []}
       value={value || null}
       onChange={id => onChange(id ?? '')}
-      onDropdownOpen={query.isError ? query.refetch : undefined}
-      nothingFoundMessage={getEmptyMessage()}
-      allowDeselect={Boolean(selectProps.clearable)}
       clearButtonProps={{
         'aria-label': 'Clear selection',
         'aria-hidden': false,
         tabIndex: 0,
       }}
+      {...options}
       {...selectProps}
     />
   );

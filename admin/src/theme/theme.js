@@ -37,6 +37,7 @@ export const theme = createTheme({
         padding: 'lg',
       },
     },
+    Checkbox: { defaultProps: { size: 'md', radius: 'sm' } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: {
       defaultProps: {
@@ -53,6 +54,15 @@ export const theme = createTheme({
       },
       classNames: { title: classes.modalTitle },
     },
+    NumberInput: {
+      defaultProps: {
+        allowDecimal: false,
+        allowNegative: false,
+        hideControls: true,
+      },
+    },
+    Radio: { defaultProps: { size: 'md' } },
+    Select: { defaultProps: { allowDeselect: false } },
     Table: {
       defaultProps: { horizontalSpacing: 'lg', verticalSpacing: 'xs' },
       classNames: { table: classes.table, th: classes.tableHeader },
