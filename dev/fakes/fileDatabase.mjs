@@ -1,8 +1,5 @@
 import sqlite from 'node-sqlite3-wasm';
-import { createSqliteApi } from './sqliteApi.mjs';
-
-const WRITE_PATTERN =
-  /\b(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT)\b|user_version\s*=/;
+import { createSqliteApi, isWriteStatement } from './sqliteApi.mjs';
 
 function openConnection(filePath) {
   const connection = new sqlite.Database(filePath);
@@ -23,7 +20,7 @@ export function createFileDatabase(filePath) {
     if (isClosed) {
       throw new Error(`Access to closed resource: database "${filePath}"`);
     }
-    if (WRITE_PATTERN.test(sql)) {
+    if (isWriteStatement(sql)) {
       writeCount += 1;
       if (writeCount === failingWriteNumber) {
         throw new Error('database or disk is full');

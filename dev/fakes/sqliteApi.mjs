@@ -1,4 +1,10 @@
 const NAMED_PARAMETER_PATTERN = /\$\w+/g;
+const WRITE_PATTERN =
+  /\b(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT)\b|user_version\s*=/;
+
+export function isWriteStatement(sql) {
+  return WRITE_PATTERN.test(sql);
+}
 
 function normalizeValue(value) {
   return typeof value === 'boolean' ? Number(value) : (value ?? null);
