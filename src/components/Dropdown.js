@@ -31,17 +31,24 @@ export default function Dropdown({
   placeholder,
   isSearchable = false,
   onChange,
+  onOpenChange,
   style,
 }) {
   const [isOpen, setIsOpen] = useState(false);
   const insets = useSafeAreaInsets();
   const selectedItem = items.find(item => item.value === value);
+
+  function handleOpenChange(shouldOpen) {
+    setIsOpen(shouldOpen);
+    onOpenChange?.(shouldOpen);
+  }
+
   return (
     <DropDownPicker
       items={items}
       value={value}
       open={isOpen}
-      setOpen={setIsOpen}
+      setOpen={handleOpenChange}
       onOpen={Keyboard.dismiss}
       onSelectItem={item => onChange(item.value)}
       listMode="MODAL"

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../theme/palette';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme/spacing';
 import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
 import AppText from './AppText';
 import BrandRow from './BrandRow';
 import IconButton from './IconButton';
+import StatusBarBackground from './StatusBarBackground';
 
 export default function ScreenHeader({ identity, title, onBack, children }) {
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View style={styles.header}>
+      <StatusBarBackground />
       <BrandRow {...identity} />
       <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
         {onBack && (

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { tones } from '../../theme/palette';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme/spacing';
+import AppText from '../AppText';
+import PillButton from '../PillButton';
+
+export default function FailureReason({ failure, canRetry, onRetry }) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <AppText color={tones.red.foreground} style={styles.message}>
+          {failure.message}
+        </AppText>
+        <PillButton
+          label="Retry"
+          variant="outlined"
+          disabled={!canRetry}
+          onPress={onRetry}
+          style={styles.button}
+        />
+      </View>
+      {Boolean(failure.detail) && (
+        <AppText variant="secondary" numberOfLines={4} selectable>
+          {failure.detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  message: { flex: 1, fontSize: 15 },
+  button: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 20 },
+});
