@@ -1,0 +1,33 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { showErrorToast } from '../utils/toasts';
+
+// Any other result can come from a typing error, so the text stays editable.
+const FINAL_RESULTS = ['ok', 'duplicate'];
+
+/**
+ * Holds the keypad's state on Scan. `onSubmit(text)` returns the result of
+ * recordScan. Back hides the keypad and keeps its text.
+ */
+export function useManualEntry({ onSubmit }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [text, setText] = useState('');
+
+  usePreventRemove(isOpen, () => setIsOpen(false));
+
+  function resetEntry() {
+    setIsOpen(false);
+    setText('');
+  }
+
+  function submitEntry() {
+    const { result } = onSubmit(text);
+    if (FINAL_RESULTS.includes(result)) {
+      resetEntry();
+    } else if (result === 'ignored') {
+      showErrorToast('Not counted. Type the case barcode of this label.');
+    }
+  }
+
+  return { isOpen, text, setIsOpen, setText, resetEntry, submitEntry };
+}

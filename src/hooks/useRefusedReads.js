@@ -1,0 +1,26 @@
+import { useDispatch } from 'react-redux';
+import { signalRefusedRead } from '../store';
+import { showErrorToast } from '../utils/toasts';
+import { useIsScreenActive } from './useIsScreenActive';
+import { useKeyboardWedge } from './useKeyboardWedge';
+
+/**
+ * Answers a scanner read on a screen other than Scan with the error tone.
+ * Otherwise the case is missed silently, and on Android the read's Enter presses
+ * a button. Returns the props of a KeyboardWedgeInput.
+ */
+export function useRefusedReads({ isEnabled }) {
+  const dispatch = useDispatch();
+  const isScreenActive = useIsScreenActive();
+
+  function refuseRead() {
+    dispatch(signalRefusedRead());
+    showErrorToast('Not counted. Cases are counted only on the Scan screen.');
+  }
+
+  const { inputProps } = useKeyboardWedge({
+    isEnabled: isEnabled && isScreenActive,
+    onRead: refuseRead,
+  });
+  return { ...inputProps, testID: 'refused-read-input' };
+}
