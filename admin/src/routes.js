@@ -22,6 +22,42 @@ const publicRoutes = [
 ];
 
 const adminRoutes = [
+  createPageRoute('/', () => import('./pages/setup/HomePage.jsx')),
+  createPageRoute('setup', () => import('./pages/setup/SetupPage.jsx')),
+  createPageRoute('account', () => import('./pages/account/AccountPage.jsx')),
+  createPageRoute(
+    'customers',
+    () => import('./pages/customers/CustomersPage.jsx'),
+  ),
+  createPageRoute(
+    'customers/:customerId',
+    () => import('./pages/customers/CustomerPage.jsx'),
+  ),
+  createPageRoute(
+    'customers/:customerId/test-barcodes',
+    () => import('./pages/testBarcodes/TestBarcodesPage.jsx'),
+  ),
+  createPageRoute(
+    'label-formats',
+    () => import('./pages/labelFormats/LabelFormatsPage.jsx'),
+  ),
+  createPageRoute(
+    'label-formats/:recordId',
+    () => import('./pages/labelFormats/LabelFormatPage.jsx'),
+  ),
+  createPageRoute(
+    'document-settings',
+    () => import('./pages/documentSettings/DocumentSettingsPage.jsx'),
+  ),
+  createPageRoute(
+    'document-settings/:recordId',
+    () => import('./pages/documentSettings/DocumentSettingPage.jsx'),
+  ),
+  createPageRoute(
+    'terminals',
+    () => import('./pages/terminals/TerminalsPage.jsx'),
+  ),
+  createPageRoute('users/admins?', () => import('./pages/users/UsersPage.jsx')),
   createPageRoute('*', () => import('./pages/NotFoundPage.jsx')),
 ];
 

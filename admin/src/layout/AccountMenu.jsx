@@ -1,5 +1,6 @@
 import { Avatar, Group, Menu, Text, UnstyledButton } from '@mantine/core';
-import { mdiLogout } from '@mdi/js';
+import { mdiAccountOutline, mdiLogout } from '@mdi/js';
+import { Link } from 'react-router';
 import { useLogOutMutation } from '../api/sessionApi.js';
 import Icon from '../components/Icon.jsx';
 import { showErrorToast } from '../utils/toasts.js';
@@ -8,9 +9,9 @@ export default function AccountMenu({ session: { organization, admin } }) {
   const [logOut] = useLogOutMutation();
 
   return (
-    <Menu position="bottom-end" width={260} shadow="md">
+    <Menu position="bottom-end" width={200} shadow="md">
       <Menu.Target>
-        <UnstyledButton aria-label={`${organization.name}: account`} miw={0}>
+        <UnstyledButton title="Account menu" miw={0}>
           <Group component="span" gap="sm" wrap="nowrap">
             <Text span truncate>
               {organization.name}
@@ -26,6 +27,13 @@ export default function AccountMenu({ session: { organization, admin } }) {
         </UnstyledButton>
       </Menu.Target>
       <Menu.Dropdown>
+        <Menu.Item
+          component={Link}
+          to="/account"
+          leftSection={<Icon path={mdiAccountOutline} />}
+        >
+          Your account
+        </Menu.Item>
         <Menu.Item
           leftSection={<Icon path={mdiLogout} />}
           onClick={() => logOut().unwrap().catch(showErrorToast)}

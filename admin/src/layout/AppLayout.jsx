@@ -11,6 +11,7 @@ import {
 import Icon from '../components/Icon.jsx';
 import AccountMenu from './AccountMenu.jsx';
 import classes from './AppLayout.module.css';
+import SetupLink from './SetupLink.jsx';
 import Sidebar from './Sidebar.jsx';
 
 export default function AppLayout() {
@@ -54,6 +55,7 @@ export default function AppLayout() {
         <AccountMenu session={session} />
       </AppShell.Header>
       <AppShell.Navbar aria-label="Main" className={classes.sidebar}>
+        <SetupLink onClick={sidebar.close} />
         <Sidebar onNavigate={sidebar.close} />
       </AppShell.Navbar>
       <AppShell.Main id="content">

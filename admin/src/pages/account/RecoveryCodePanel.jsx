@@ -42,7 +42,6 @@ export default function RecoveryCodePanel({ account, onContinue }) {
       </CodeDisplay>
       <Checkbox
         label="I have saved this code"
-        size="md"
         checked={isSaved}
         onChange={event => setIsSaved(event.currentTarget.checked)}
       />

@@ -1,0 +1,4 @@
+export const LAYOUT_TITLES = {
+  combined: 'All stores together',
+  perStore: 'One page per store',
+};

@@ -1,0 +1,13 @@
+// The flags of GET /api/setup-checklist that are steps, in order.
+export const SETUP_STEP_KEYS = [
+  'hasCustomer',
+  'hasStore',
+  'hasLabelFormat',
+  'hasTerminal',
+  'hasUser',
+  'hasInspection',
+];
+
+export function countCompletedSteps(checklist) {
+  return SETUP_STEP_KEYS.filter(stepKey => checklist[stepKey]).length;
+}
