@@ -7,6 +7,21 @@ const serverUrl = process.env.SERVER_URL || 'http://127.0.0.1:3000';
 export default defineConfig({
   plugins: [react()],
   clearScreen: false,
+  build: {
+    rolldownOptions: {
+      output: {
+        // React changes less often than the pages, so its chunk stays cached.
+        codeSplitting: {
+          groups: [
+            {
+              name: 'react',
+              test: /node_modules[\\/]react(-dom|-router)?[\\/]/,
+            },
+          ],
+        },
+      },
+    },
+  },
   server: {
     host: '127.0.0.1',
     strictPort: true,

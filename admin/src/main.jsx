@@ -13,7 +13,7 @@ import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { baseApi } from './api/baseApi.js';
 import { routes } from './routes.js';
-import { resolveCssVariables, theme } from './theme/theme.js';
+import { resolveCssVariables, theme } from './theme/theme.jsx';
 
 const reduxStore = configureStore({
   reducer: { [baseApi.reducerPath]: baseApi.reducer },

@@ -17,10 +17,20 @@ export default function DocumentPreview({
   children,
 }) {
   const frameRef = useRef(null);
+  const scrollYRef = useRef(0);
   const { ref: viewportRef, width, height } = useElementSize();
   const paperSize = PAPER_SIZES[paper];
   const frameWidth = paperSize.width * PIXELS_PER_POINT + SCROLLBAR_WIDTH;
   const scale = width / frameWidth || 1;
+
+  // Each change of `html` reloads the frame, as on every key of a live preview.
+  function restoreScrollPosition() {
+    const frameWindow = frameRef.current.contentWindow;
+    frameWindow.scrollTo(0, scrollYRef.current);
+    frameWindow.addEventListener('scroll', () => {
+      scrollYRef.current = frameWindow.scrollY;
+    });
+  }
 
   return (
     <Stack gap="sm" w="100%" maw={frameWidth}>
@@ -44,6 +54,7 @@ export default function DocumentPreview({
           title={title}
           sandbox="allow-same-origin allow-modals"
           srcDoc={html}
+          onLoad={restoreScrollPosition}
           className={classes.frame}
           style={{ width: frameWidth, height: height / scale, scale }}
         />

@@ -11,6 +11,18 @@
   }
 }
 
+.input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+.inputSection {
+  color: var(--mantine-color-navy-5);
+}
+
+.choice:not(:checked) {
+  border-color: var(--mantine-color-navy-5);
+}
+
 .inputLabel {
   color: var(--mantine-color-dimmed);
   font-size: var(--mantine-font-size-sm);

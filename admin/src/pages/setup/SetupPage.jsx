@@ -11,7 +11,8 @@ import SetupStep from './SetupStep.jsx';
 function renderChecklist(checklist) {
   const completedCount = countCompletedSteps(checklist);
   const nextStepKey = SETUP_STEP_KEYS.find(stepKey => !checklist[stepKey]);
-  const canLogIn = checklist.hasTerminal && checklist.hasUser;
+  const canScan =
+    checklist.hasStore && checklist.hasTerminal && checklist.hasUser;
 
   return (
     <>
@@ -50,7 +51,7 @@ function renderChecklist(checklist) {
               isComplete={checklist[stepKey]}
               isNext={stepKey === nextStepKey}
             >
-              {stepKey === 'hasInspection' && canLogIn && <PhoneInstructions />}
+              {stepKey === 'hasInspection' && canScan && <PhoneInstructions />}
             </SetupStep>
           ))}
         </div>

@@ -1,8 +1,11 @@
 import { createTheme } from '@mantine/core';
+import { mdiChevronDown } from '@mdi/js';
+import Icon from '../components/Icon.jsx';
 import classes from './components.module.css';
 import { palette } from './palette.js';
 
 const FONT_FAMILY = "'Mulish Variable', system-ui, sans-serif";
+const CHEVRON = <Icon path={mdiChevronDown} size={22} />;
 
 export const theme = createTheme({
   colors: palette,
@@ -37,8 +40,14 @@ export const theme = createTheme({
         padding: 'lg',
       },
     },
-    Checkbox: { defaultProps: { size: 'md', radius: 'sm' } },
-    Input: { defaultProps: { size: 'md' } },
+    Checkbox: {
+      defaultProps: { size: 'md', radius: 'sm' },
+      classNames: { input: classes.choice },
+    },
+    Input: {
+      defaultProps: { size: 'md' },
+      classNames: { input: classes.input, section: classes.inputSection },
+    },
     InputWrapper: {
       defaultProps: {
         inputWrapperOrder: ['label', 'input', 'error', 'description'],
@@ -54,6 +63,7 @@ export const theme = createTheme({
       },
       classNames: { title: classes.modalTitle },
     },
+    MultiSelect: { defaultProps: { rightSection: CHEVRON } },
     NumberInput: {
       defaultProps: {
         allowDecimal: false,
@@ -61,8 +71,11 @@ export const theme = createTheme({
         hideControls: true,
       },
     },
-    Radio: { defaultProps: { size: 'md' } },
-    Select: { defaultProps: { allowDeselect: false } },
+    Radio: {
+      defaultProps: { size: 'md' },
+      classNames: { radio: classes.choice },
+    },
+    Select: { defaultProps: { allowDeselect: false, rightSection: CHEVRON } },
     Table: {
       defaultProps: { horizontalSpacing: 'lg', verticalSpacing: 'xs' },
       classNames: { table: classes.table, th: classes.tableHeader },
