@@ -11,15 +11,26 @@ import { ServeStaticModule } from '@nestjs/serve-static';
 import { Pool } from 'pg';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AccessGuard } from './auth/access.guard.js';
+import { CasesModule } from './cases/cases.module.js';
 import { CONFIG } from './config.js';
 import { HealthController } from './health/health.controller.js';
 import { ApiExceptionFilter } from './http/apiException.filter.js';
 import { JsonBodyInterceptor } from './http/jsonBody.interceptor.js';
+import { InspectionsModule } from './inspections/inspections.module.js';
 import { LOGGER } from './logging/logger.js';
 import { MastersModule } from './masters/masters.module.js';
+import { ReportsModule } from './reports/reports.module.js';
+import { ShipmentsModule } from './shipments/shipments.module.js';
 import { ValidationPipe } from './validation/validation.pipe.js';
 
-const FEATURE_MODULES = [AccountsModule, MastersModule];
+const FEATURE_MODULES = [
+  AccountsModule,
+  MastersModule,
+  InspectionsModule,
+  ShipmentsModule,
+  CasesModule,
+  ReportsModule,
+];
 
 @Global()
 @Module({

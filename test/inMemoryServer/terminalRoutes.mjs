@@ -6,7 +6,7 @@ import {
   PLAN_SYNC_WINDOW_DAYS,
 } from '@tallybay/domain';
 import {
-  hasSameScans,
+  hasSameContent,
   listReferences,
 } from '../../server/src/inspections/uploadRules.js';
 import { uploadSchema } from '../../server/src/inspections/uploadSchema.js';
@@ -92,12 +92,8 @@ function handleMasterSync(state, { searchParams }) {
 
 function createRepeatResponse(storedInspection, upload) {
   const { id, revision } = upload;
-  const isSameContent = upload.cancelled
-    ? storedInspection.cancelled
-    : !storedInspection.cancelled &&
-      hasSameScans(storedInspection.scans, upload.scans);
   const message = `Inspection ${id} is stored at revision ${storedInspection.revision}`;
-  return isSameContent
+  return hasSameContent(storedInspection, upload)
     ? createErrorResponse(409, 'alreadyReceived', message, { id, revision })
     : createErrorResponse(
         422,

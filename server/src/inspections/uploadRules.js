@@ -32,8 +32,7 @@ export function listReferences(upload) {
   return references;
 }
 
-/** Compares two lists of scans, void flags included, in any order. */
-export function hasSameScans(storedScans, uploadedScans) {
+function hasSameScans(storedScans, uploadedScans) {
   const storedScansById = new Map(storedScans.map(scan => [scan.id, scan]));
   return (
     storedScans.length === uploadedScans.length &&
@@ -43,4 +42,12 @@ export function hasSameScans(storedScans, uploadedScans) {
       ),
     )
   );
+}
+
+/** True for two cancellations, or for the same scans and void flags in any order. */
+export function hasSameContent(storedInspection, upload) {
+  return upload.cancelled
+    ? storedInspection.cancelled
+    : !storedInspection.cancelled &&
+        hasSameScans(storedInspection.scans, upload.scans);
 }

@@ -1,11 +1,16 @@
 import {
   MAX_LABEL_LENGTH,
   MAX_SCANS_PER_INSPECTION,
-  sanitizeText,
   SCAN_RESULTS,
   SCAN_SOURCES,
 } from '@tallybay/domain';
 import { z } from 'zod';
+import {
+  createArraySchema,
+  idSchema,
+  localDateSchema,
+  textSchema,
+} from '../validation/schemas.js';
 
 // Far above the phone's input limits, so that a note never blocks an upload.
 const MAX_NOTE_LENGTH = 10000;
@@ -14,31 +19,37 @@ const MIN_POSTGRES_EPOCH_MS = Date.UTC(-4712, 0, 1);
 const ISO_TIME =
   /^(\d{4}|[+-]\d{6})-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
-const idSchema = z.guid().toLowerCase();
-
-const labelTextSchema = z
-  .string()
-  .max(MAX_LABEL_LENGTH)
-  .overwrite(sanitizeText);
-
-const noteSchema = z.string().max(MAX_NOTE_LENGTH).overwrite(sanitizeText);
+const scannedTextSchema = textSchema.max(MAX_LABEL_LENGTH);
+const noteSchema = textSchema.max(MAX_NOTE_LENGTH);
 
 // The output is in epoch seconds, the argument of PostgreSQL's to_timestamp.
 const clockValueSchema = z
   .stringFormat(
     'date-time',
     text => ISO_TIME.test(text) && !Number.isNaN(Date.parse(text)),
+    'expected an ISO 8601 time with an offset',
   )
   .transform(text => Math.max(Date.parse(text), MIN_POSTGRES_EPOCH_MS) / 1000);
+
+function checkStoreId({ value: scan, issues }) {
+  if (scan.result === 'ok' && scan.storeId === null) {
+    issues.push({
+      code: 'custom',
+      path: ['storeId'],
+      input: null,
+      message: 'a scan whose result is "ok" requires a storeId',
+    });
+  }
+}
 
 const scanSchema = z
   .object({
     id: idSchema,
     sequenceNumber: z.int32().min(0).nullish(),
-    raw: labelTextSchema,
+    raw: scannedTextSchema,
     labelFormatId: idSchema.nullable().default(null),
     storeId: idSchema.nullable().default(null),
-    serial: labelTextSchema.nullable().default(null),
+    serial: scannedTextSchema.nullable().default(null),
     result: z.enum(SCAN_RESULTS),
     void: z.boolean(),
     source: z.enum(SCAN_SOURCES),
@@ -47,10 +58,7 @@ const scanSchema = z
     voidedAt: clockValueSchema.nullish(),
     voidedByUserId: idSchema.nullish(),
   })
-  .refine(scan => scan.result !== 'ok' || scan.storeId !== null, {
-    path: ['storeId'],
-    message: 'a scan whose result is "ok" requires a storeId',
-  });
+  .check(checkStoreId);
 
 function assignSequenceNumbers(scans) {
   for (const [index, scan] of scans.entries()) {
@@ -67,6 +75,7 @@ function createUniquenessCheck(field) {
         context.addIssue({
           code: 'custom',
           path: [index, field],
+          input: scan[field],
           message: `an earlier scan has the same ${field}`,
         });
         return;
@@ -76,9 +85,7 @@ function createUniquenessCheck(field) {
   };
 }
 
-const scansSchema = z
-  .array(scanSchema)
-  .max(MAX_SCANS_PER_INSPECTION)
+const scansSchema = createArraySchema(scanSchema, MAX_SCANS_PER_INSPECTION)
   .overwrite(assignSequenceNumbers)
   .superRefine(createUniquenessCheck('id'))
   .superRefine(createUniquenessCheck('sequenceNumber'));
@@ -97,7 +104,7 @@ const inspectionSchema = z.object({
   terminalId: idSchema,
   userId: idSchema,
   customerId: idSchema,
-  shipDate: z.iso.date(),
+  shipDate: localDateSchema,
   memo: noteSchema.nullish(),
   differenceReason: noteSchema.nullish(),
   createdAt: clockValueSchema.nullish(),
