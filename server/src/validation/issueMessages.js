@@ -58,7 +58,10 @@ function formatValue(value) {
 /** Returns the message that names `field` and, unless it is secret, its value. */
 export function formatIssueMessage(field, issue) {
   const { code, input, origin, message } = issue;
-  if (SECRET_FIELD_PATTERN.test(field)) {
+  // A string in place of an object can be JSON that contains a password.
+  const isEncodedObject =
+    issue.expected === 'object' && typeof input === 'string';
+  if (SECRET_FIELD_PATTERN.test(field) || isEncodedObject) {
     return `${field} is invalid: ${message}`;
   }
   if (code === 'too_big' && origin in UNITS_BY_ORIGIN) {

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import supertest from 'supertest';
 
 export const TEST_PASSWORD = 'test-password-1';
+export const REPLACEMENT_PASSWORD = 'test-password-2';
 
 export function createUniqueCode(prefix) {
   return `${prefix}-${randomBytes(5).toString('hex')}`;
@@ -213,4 +214,28 @@ export async function logInTerminal(organization, { user, terminal } = {}) {
     token: body.token,
     terminalClient: createTerminalClient(organization.serverUrl, body.token),
   };
+}
+
+/** Returns a new `{ organization, user, terminal }`; the terminal is unbound. */
+export async function createTerminalAccount(application) {
+  const organization = await createOrganization(application);
+  return {
+    organization,
+    user: await createUser(organization),
+    terminal: await createTerminal(organization),
+  };
+}
+
+/** Returns the pending POST /api/recoveries request of the first admin. */
+export function requestRecovery(organization, overrides = {}) {
+  const { serverUrl, code: orgCode, admin, recoveryCode } = organization;
+  return supertest(serverUrl)
+    .post('/api/recoveries')
+    .send({
+      orgCode,
+      loginId: admin.loginId,
+      recoveryCode,
+      password: REPLACEMENT_PASSWORD,
+      ...overrides,
+    });
 }
