@@ -21,12 +21,17 @@ function convertParserError({ type }, maxBytes) {
   });
 }
 
-/** Returns an async `(request, response)` function that sets `request.body`. */
-export function createJsonBodyParser(maxBytes) {
-  const parseJson = promisify(express.json({ limit: maxBytes }));
+/**
+ * Returns an async `(request, response)` function that sets `request.body`.
+ * `verify(request, response, buffer)` can throw an ApiError to prevent parsing.
+ */
+export function createJsonBodyParser(maxBytes, verify) {
+  const parseJson = promisify(express.json({ limit: maxBytes, verify }));
   return (request, response) =>
     parseJson(request, response).catch(error => {
-      throw convertParserError(error, maxBytes);
+      throw error instanceof ApiError
+        ? error
+        : convertParserError(error, maxBytes);
     });
 }
 
