@@ -50,3 +50,8 @@ export function getLabelKey(text) {
 export function hasPrefix(raw, prefix) {
   return raw.slice(0, prefix.length).toUpperCase() === prefix.toUpperCase();
 }
+
+/** Returns the comparison key of an organization code, login ID or terminal code. */
+export function normalizeIdentifier(identifier) {
+  return identifier.normalize('NFKC').trim().toLowerCase();
+}
