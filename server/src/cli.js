@@ -1,9 +1,10 @@
+import { BILLING_COMMANDS } from './billing/billing.commands.js';
 import { loadConfig } from './config.js';
 import { createPool } from './database/pool.js';
 import { createLogger } from './logging/logger.js';
 import { issueRecoveryCodeCommand } from './recovery/recovery.commands.js';
 
-const COMMANDS = [issueRecoveryCodeCommand];
+const COMMANDS = [issueRecoveryCodeCommand, ...BILLING_COMMANDS];
 
 function formatUsage({ name, parameterNames, description }) {
   const parameters = parameterNames.map(parameterName => `<${parameterName}>`);

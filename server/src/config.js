@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { loadBillingConfig } from './billing/billingConfig.js';
 
 /** The injection token of the object that loadConfig returns. */
 export const CONFIG = Symbol('config');
@@ -39,5 +40,6 @@ export function loadConfig(environment) {
     isRegistrationEnabled: settings.REGISTRATION_ENABLED,
     registrationsPerHour: settings.REGISTRATIONS_PER_HOUR,
     passwordHashCost: settings.PASSWORD_HASH_COST,
+    billing: loadBillingConfig(environment),
   };
 }
