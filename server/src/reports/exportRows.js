@@ -5,7 +5,7 @@ import {
   listCountedInspectionIds,
   listShipmentStores,
 } from '../shipments/shipments.repository.js';
-import { listMergedCases } from '../shipments/shipmentScans.repository.js';
+import { groupMergedCasesByStore } from '../shipments/shipmentScans.repository.js';
 import { listAllReportRows } from './reports.repository.js';
 
 const BATCH_ROW_COUNT = 100;
@@ -14,12 +14,14 @@ const VIEWS_READ_PER_SHIPMENT = ['storeDays', 'missingLabels', 'cases'];
 async function loadCaseRows(client, orgId, shipment) {
   const { id, shipDate, customerCode, customerName } = shipment;
   const stores = await listShipmentStores(client, orgId, id);
-  const storesById = new Map(stores.map(store => [store.storeId, store]));
   const inspectionIds = await listCountedInspectionIds(client, orgId, id);
-  const cases = await listMergedCases(client, orgId, inspectionIds);
-  return cases.map(({ storeId, serial, raw }) => {
-    const { storeCode, storeName } = storesById.get(storeId);
-    return {
+  const casesByStoreId = await groupMergedCasesByStore(
+    client,
+    orgId,
+    inspectionIds,
+  );
+  return stores.flatMap(({ storeId, storeCode, storeName }) =>
+    (casesByStoreId.get(storeId) ?? []).map(({ serial, raw }) => ({
       shipDate,
       customerCode,
       customerName,
@@ -27,8 +29,8 @@ async function loadCaseRows(client, orgId, shipment) {
       storeName,
       serial,
       raw,
-    };
-  });
+    })),
+  );
 }
 
 function loadShipmentRows(pool, orgId, view, shipment) {

@@ -7,7 +7,7 @@ import { findDocumentSetting } from '../documentSettings/documentSettings.reposi
 import { findOrganization } from '../organizations/organizations.repository.js';
 import { mergeInspections } from './mergeInspections.js';
 import { listStoresInPrintOrder } from './shipments.repository.js';
-import { listMergedCases } from './shipmentScans.repository.js';
+import { groupMergedCasesByStore } from './shipmentScans.repository.js';
 
 const DEFAULT_PAPER = 'A4';
 
@@ -18,19 +18,15 @@ async function loadDocumentSetting(client, orgId, { documentSettingId }) {
     : createDefaultDocumentSetting(DEFAULT_PAPER);
 }
 
-async function loadPrintedRows(client, orgId, storeRows, cases) {
-  const rowsByStoreId = new Map(
-    storeRows.map(row => [row.storeId, { ...row, serials: [] }]),
-  );
-  for (const { storeId, serial, raw } of cases) {
-    rowsByStoreId.get(storeId).serials.push(serial ?? raw);
-  }
+async function loadPrintedRows(client, orgId, storeRows, casesByStoreId) {
+  const rowsByStoreId = new Map(storeRows.map(row => [row.storeId, row]));
   const storeIds = [...rowsByStoreId.keys()];
   const stores = await listStoresInPrintOrder(client, orgId, storeIds);
   return stores.map(({ id, code, name }) => ({
+    ...rowsByStoreId.get(id),
     code,
     name,
-    ...rowsByStoreId.get(id),
+    serials: casesByStoreId.get(id)?.map(scan => scan.serial ?? scan.raw) ?? [],
   }));
 }
 
@@ -43,17 +39,21 @@ export async function loadQuantityList(client, orgId, inspectionGroup) {
   const organization = await findOrganization(client, orgId);
   const customer = await findCustomer(client, orgId, customerId);
   const documentSetting = await loadDocumentSetting(client, orgId, customer);
-  const totals = await mergeInspections(client, orgId, inspectionGroup);
-  const cases = documentSetting.showSerials
-    ? await listMergedCases(client, orgId, inspectionIds)
-    : [];
+  const { planKind, storeRows } = await mergeInspections(
+    client,
+    orgId,
+    inspectionGroup,
+  );
+  const casesByStoreId = documentSetting.showSerials
+    ? await groupMergedCasesByStore(client, orgId, inspectionIds)
+    : new Map();
   return {
     documentSetting,
     documentNumber: formatDocumentNumber(id),
     organizationName: organization.name,
     customerName: customer.name,
     shipDate,
-    hasPlan: totals.planKind !== null,
-    storeRows: await loadPrintedRows(client, orgId, totals.storeRows, cases),
+    hasPlan: planKind !== null,
+    storeRows: await loadPrintedRows(client, orgId, storeRows, casesByStoreId),
   };
 }

@@ -39,16 +39,20 @@ export function countMergedCasesByStore(database, orgId, inspectionIds) {
   );
 }
 
-/** Returns one scan per case, in scanning order. */
-export function listMergedCases(database, orgId, inspectionIds) {
-  return queryRows(
+/** Returns a Map from storeId to one `{ raw, serial }` per case, in scanning order. */
+export async function groupMergedCasesByStore(database, orgId, inspectionIds) {
+  const rows = await queryRows(
     database,
-    `SELECT store_id AS "storeId", raw, serial
+    `SELECT store_id AS "storeId", json_agg(
+       json_build_object('raw', raw, 'serial', serial)
+       ORDER BY inspection_number, sequence_number
+     ) AS cases
      FROM (${MERGED_SCANS}) scan
      WHERE NOT is_overlap
-     ORDER BY inspection_number, sequence_number`,
+     GROUP BY store_id`,
     [orgId, inspectionIds],
   );
+  return new Map(rows.map(row => [row.storeId, row.cases]));
 }
 
 export function listOverlaps(database, orgId, inspectionIds, query) {
