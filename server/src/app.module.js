@@ -11,16 +11,19 @@ import { ServeStaticModule } from '@nestjs/serve-static';
 import { Pool } from 'pg';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AccessGuard } from './auth/access.guard.js';
+import { BillingModule } from './billing/billing.module.js';
 import { CasesModule } from './cases/cases.module.js';
 import { CONFIG } from './config.js';
 import { HealthController } from './health/health.controller.js';
 import { ApiExceptionFilter } from './http/apiException.filter.js';
 import { JsonBodyInterceptor } from './http/jsonBody.interceptor.js';
+import { ImportsModule } from './imports/imports.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { LOGGER } from './logging/logger.js';
 import { MastersModule } from './masters/masters.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { ShipmentsModule } from './shipments/shipments.module.js';
+import { ShippingPlansModule } from './shippingPlans/shippingPlans.module.js';
 import { ValidationPipe } from './validation/validation.pipe.js';
 
 const FEATURE_MODULES = [
@@ -30,6 +33,9 @@ const FEATURE_MODULES = [
   ShipmentsModule,
   CasesModule,
   ReportsModule,
+  ImportsModule,
+  ShippingPlansModule,
+  BillingModule,
 ];
 
 @Global()

@@ -36,7 +36,7 @@ export function listShippingPlansChangedSince(database, orgId, sinceVersion) {
 }
 
 export function listShippingPlans(database, orgId, query) {
-  const { customerId, from, to, search } = query;
+  const { customerId, from, to } = query;
   return queryPage(
     database,
     `${SELECT_PLANS}
@@ -44,9 +44,8 @@ export function listShippingPlans(database, orgId, query) {
        AND ($2::uuid IS NULL OR plan.customer_id = $2)
        AND ($3::date IS NULL OR plan.ship_date >= $3)
        AND ($4::date IS NULL OR plan.ship_date <= $4)
-       AND customer.name ILIKE $5
      ORDER BY plan.ship_date DESC, customer.name, plan.id`,
-    [orgId, customerId, from, to, createSearchPattern(search)],
+    [orgId, customerId, from, to],
     query,
   );
 }

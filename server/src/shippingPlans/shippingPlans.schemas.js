@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const planChangesSchema = z.object({ active: z.boolean() });
