@@ -1,5 +1,6 @@
-import { formatLocalDate } from '@tallybay/domain';
+import { formatLocalDate, normalizeIdentifier } from '@tallybay/domain';
 import pg from 'pg';
+import { normalizeGeneratedCode } from '../server/src/accounts/secrets.js';
 import { registerOrganization } from './managementClient.mjs';
 import { customers, organization, terminals, users } from './seedData.mjs';
 
@@ -55,15 +56,15 @@ async function createOrganization(serverUrl, database) {
   for (const { name, code } of terminals) {
     const { id } = await client.sendRequest('POST', '/api/terminals', { name });
     // The API issues only random codes.
-    await database.query('UPDATE terminals SET code = $1 WHERE id = $2', [
-      code,
-      id,
-    ]);
+    await database.query(
+      'UPDATE terminals SET code = $1, code_key = $2 WHERE id = $3',
+      [code, normalizeGeneratedCode(code), id],
+    );
   }
-  await database.query('UPDATE organizations SET code = $1 WHERE code = $2', [
-    organization.code,
-    temporaryCode,
-  ]);
+  await database.query(
+    'UPDATE organizations SET code = $1, code_key = $2 WHERE code = $3',
+    [organization.code, normalizeIdentifier(organization.code), temporaryCode],
+  );
 }
 
 /** Creates the development organization through the management API, once. */
