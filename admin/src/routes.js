@@ -25,6 +25,12 @@ const adminRoutes = [
   createPageRoute('/', () => import('./pages/setup/HomePage.jsx')),
   createPageRoute('setup', () => import('./pages/setup/SetupPage.jsx')),
   createPageRoute('account', () => import('./pages/account/AccountPage.jsx')),
+  createPageRoute('shipments', () => import('./pages/shipments/ShipmentsPage.jsx')),
+  createPageRoute('shipments/:shipmentId', () => import('./pages/shipments/ShipmentPage.jsx')),
+  createPageRoute('inspections', () => import('./pages/inspections/InspectionsPage.jsx')),
+  createPageRoute('inspections/:inspectionId', () => import('./pages/inspections/InspectionPage.jsx')),
+  createPageRoute('cases', () => import('./pages/cases/FindCasePage.jsx')),
+  createPageRoute('reports', () => import('./pages/reports/ReportsPage.jsx')),
   createPageRoute(
     'customers',
     () => import('./pages/customers/CustomersPage.jsx'),
@@ -58,6 +64,15 @@ const adminRoutes = [
     () => import('./pages/terminals/TerminalsPage.jsx'),
   ),
   createPageRoute('users/admins?', () => import('./pages/users/UsersPage.jsx')),
+  createPageRoute(
+    'shipping-plans',
+    () => import('./pages/shippingPlans/ShippingPlansPage.jsx'),
+  ),
+  createPageRoute(
+    'shipping-plans/:planId',
+    () => import('./pages/shippingPlans/ShippingPlanPage.jsx'),
+  ),
+  createPageRoute('billing', () => import('./pages/billing/BillingPage.jsx')),
   createPageRoute('*', () => import('./pages/NotFoundPage.jsx')),
 ];
 

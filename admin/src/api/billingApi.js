@@ -1,0 +1,23 @@
+import { baseApi, invalidateOnSuccess } from './baseApi.js';
+
+export const {
+  useGetUsageQuery,
+  useGetBillingDetailsQuery,
+  useSaveBillingDetailsMutation,
+  useListInvoicesQuery,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getUsage: build.query({ query: () => 'billing/usage' }),
+    getBillingDetails: build.query({
+      query: () => 'billing/details',
+      providesTags: ['Billing'],
+    }),
+    saveBillingDetails: build.mutation({
+      query: body => ({ method: 'PUT', url: 'billing/details', body }),
+      invalidatesTags: invalidateOnSuccess(['Billing']),
+    }),
+    listInvoices: build.query({
+      query: params => ({ url: 'billing/invoices', params }),
+    }),
+  }),
+});

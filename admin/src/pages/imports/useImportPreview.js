@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { usePreviewImportMutation } from '../../api/importsApi.js';
+
+/**
+ * Requests the preview of `request` (`{ url, params, file }`) whenever its
+ * identity changes. `preview` is the last successful one, so that its controls
+ * stay on screen while the next one loads, and if that one fails.
+ */
+export function useImportPreview(request) {
+  const [previewImport, { data, error, isSuccess, originalArgs }] =
+    usePreviewImportMutation();
+  const [preview, setPreview] = useState(null);
+
+  useEffect(() => previewImport(request).abort, [previewImport, request]);
+
+  if (data && data !== preview) {
+    setPreview(data);
+  }
+  return {
+    preview,
+    error,
+    isCurrent: isSuccess && originalArgs === request,
+    retryPreview: () => previewImport(request),
+  };
+}

@@ -1,0 +1,43 @@
+import { mdiMagnify } from '@mdi/js';
+import { useListPlanLinesQuery } from '../../api/shippingPlansApi.js';
+import EmptyState from '../../components/EmptyState.jsx';
+import FilterBar from '../../components/FilterBar.jsx';
+import PagedTable from '../../components/PagedTable.jsx';
+import SearchInput from '../../components/SearchInput.jsx';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import { LINE_COLUMNS_BY_KIND } from './planDisplay.js';
+
+const DEFAULT_FILTERS = { search: '' };
+
+export default function PlanLines({ plan }) {
+  const { filters, setFilters, pagination, queryParams } =
+    useUrlFilters(DEFAULT_FILTERS);
+  const query = useListPlanLinesQuery({ planId: plan.id, ...queryParams });
+
+  return (
+    <>
+      <FilterBar>
+        <SearchInput
+          label="Search"
+          placeholder={plan.kind === 'labels' ? 'Store or label' : 'Store'}
+          value={filters.search}
+          onChange={search => setFilters({ search })}
+        />
+      </FilterBar>
+      <PagedTable
+        label="Planned cases"
+        query={query}
+        columns={LINE_COLUMNS_BY_KIND[plan.kind]}
+        pagination={pagination}
+        getRowKey={line => line.lineNumber}
+        emptyState={
+          <EmptyState
+            icon={mdiMagnify}
+            title="Not in this plan"
+            description="Check the spelling, or clear the search."
+          />
+        }
+      />
+    </>
+  );
+}
