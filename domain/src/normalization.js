@@ -51,7 +51,7 @@ export function hasPrefix(raw, prefix) {
   return raw.slice(0, prefix.length).toUpperCase() === prefix.toUpperCase();
 }
 
-/** Returns the comparison key of an organization code, login ID or terminal code. */
+/** Returns the comparison key of a login ID, or of an organization, customer or terminal code. */
 export function normalizeIdentifier(identifier) {
   return identifier.normalize('NFKC').trim().toLowerCase();
 }

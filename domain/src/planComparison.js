@@ -22,11 +22,14 @@ export function getPlanWarning({
 /**
  * Returns the `planLines` (`{ storeId, label }`) that none of `countedScans`
  * (`{ storeId, raw, serial }`) matches by `raw`, or by store and serial.
+ * The API allows a null `serial`.
  */
 export function findMissingLabels(planLines, countedScans) {
   const rawKeys = new Set(countedScans.map(scan => getLabelKey(scan.raw)));
   const storeSerialKeys = new Set(
-    countedScans.map(scan => `${scan.storeId} ${getLabelKey(scan.serial)}`),
+    countedScans.map(
+      ({ storeId, serial }) => `${storeId} ${getLabelKey(serial ?? '')}`,
+    ),
   );
   return planLines.filter(({ storeId, label }) => {
     const labelKey = getLabelKey(label);

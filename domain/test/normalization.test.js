@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import {
   getLabelKey,
+  normalizeIdentifier,
   normalizeLabelText,
   normalizeStoreCode,
   sanitizeText,
@@ -80,4 +81,16 @@ describe('truncateText', () => {
   it('replaces a surrogate pair that maxLength splits', () => {
     assert.equal(truncateText('a📦', 2), 'a\uFFFD');
   });
+});
+
+describe('normalizeIdentifier', () => {
+  for (const [behavior, identifier] of [
+    ['ignores letter case', 'OP-014'],
+    ['ignores surrounding spaces', ' op-014 '],
+    ['converts full-width characters', 'ｏｐ－０１４'],
+  ]) {
+    it(behavior, () => {
+      assert.equal(normalizeIdentifier(identifier), 'op-014');
+    });
+  }
 });

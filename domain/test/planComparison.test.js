@@ -54,6 +54,15 @@ describe('findMissingLabels', () => {
     );
   });
 
+  it('matches a scan with a null serial by raw', () => {
+    assert.deepEqual(
+      findMissingLabels(planLines, [
+        { storeId: 'riverside', raw: 'A1', serial: null },
+      ]),
+      [],
+    );
+  });
+
   it('omits a label that a scan matches by store and serial', () => {
     assert.deepEqual(
       findMissingLabels(planLines, [
