@@ -12,6 +12,14 @@ CREATE TABLE organizations (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- Every master version that this database has issued. A sync cursor that is
+-- not listed was issued after the backup from which the database was restored.
+CREATE TABLE master_versions (
+  org_id uuid NOT NULL REFERENCES organizations,
+  master_version bigint NOT NULL,
+  PRIMARY KEY (org_id, master_version)
+);
+
 CREATE TABLE admins (
   org_id uuid NOT NULL REFERENCES organizations,
   id uuid NOT NULL DEFAULT gen_random_uuid(),

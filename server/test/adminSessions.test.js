@@ -25,13 +25,11 @@ test('returns the organization and the admin of the current session', async () =
 
   const { adminClient } = await logInAdmin(organization, admin);
 
-  await adminClient
-    .get('/api/sessions/current')
-    .expect(200, {
-      organization: { id, code, name },
-      admin,
-      isRegistrationEnabled: true,
-    });
+  await adminClient.get('/api/sessions/current').expect(200, {
+    organization: { id, code, name },
+    admin,
+    isRegistrationEnabled: true,
+  });
 });
 
 test('returns no organization or admin without a session', async () => {

@@ -1,5 +1,5 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
-import { normalizeIdentifier } from '../validation/identifiers.js';
+import { normalizeIdentifier } from '@tallybay/domain';
 
 const TOKEN_BYTES = 32;
 // Omits 0, 1, I and O, which are misread as each other. 5 bits per character.

@@ -1,5 +1,5 @@
+import { normalizeIdentifier } from '@tallybay/domain';
 import { runInTransaction } from '../database/transactions.js';
-import { normalizeIdentifier } from '../validation/identifiers.js';
 import { createTooManyAttemptsError } from './accounts.errors.js';
 import { hashText } from './secrets.js';
 import {

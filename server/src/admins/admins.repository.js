@@ -1,3 +1,4 @@
+import { normalizeIdentifier } from '@tallybay/domain';
 import {
   createSearchPattern,
   mapConstraintErrors,
@@ -5,7 +6,6 @@ import {
   queryRow,
 } from '../database/queries.js';
 import { createAlreadyExistsError } from '../http/apiErrors.js';
-import { normalizeIdentifier } from '../validation/identifiers.js';
 
 const ADMIN_COLUMNS =
   'id, login_id AS "loginId", display_name AS "displayName", active';

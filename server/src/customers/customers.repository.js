@@ -1,3 +1,4 @@
+import { normalizeIdentifier } from '@tallybay/domain';
 import {
   createSearchPattern,
   mapConstraintErrors,
@@ -10,7 +11,6 @@ import {
   createUnknownReferenceError,
   requireRecord,
 } from '../http/apiErrors.js';
-import { normalizeIdentifier } from '../validation/identifiers.js';
 
 const SYNC_COLUMNS = `id, org_id AS "orgId", code, name,
   ARRAY(

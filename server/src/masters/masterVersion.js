@@ -10,12 +10,17 @@ import { runInTransaction } from '../database/transactions.js';
 export async function incrementMasterVersion(client, orgId) {
   const { masterVersion } = await queryRow(
     client,
-    `UPDATE organizations
-     SET master_version = greatest(
-       master_version + 1,
-       (extract(epoch FROM clock_timestamp()) * 1000)::bigint
+    `WITH organization AS (
+       UPDATE organizations
+       SET master_version = greatest(
+         master_version + 1,
+         (extract(epoch FROM clock_timestamp()) * 1000)::bigint
+       )
+       WHERE id = $1
+       RETURNING id, master_version
      )
-     WHERE id = $1
+     INSERT INTO master_versions (org_id, master_version)
+     SELECT id, master_version FROM organization
      RETURNING master_version AS "masterVersion"`,
     [orgId],
   );
@@ -36,4 +41,12 @@ export async function readMasterVersion(database, orgId) {
     [orgId],
   );
   return masterVersion;
+}
+
+export async function isIssuedMasterVersion(database, orgId, masterVersion) {
+  const { rowCount } = await database.query(
+    'SELECT FROM master_versions WHERE org_id = $1 AND master_version = $2',
+    [orgId, masterVersion],
+  );
+  return rowCount === 1;
 }

@@ -4,7 +4,7 @@ import { listChangedDocumentSettings } from '../documentSettings/documentSetting
 import { listChangedLabelFormats } from '../labelFormats/labelFormats.repository.js';
 import { listShippingPlansChangedSince } from '../shippingPlans/shippingPlans.repository.js';
 import { listChangedStores } from '../stores/stores.repository.js';
-import { readMasterVersion } from './masterVersion.js';
+import { isIssuedMasterVersion, readMasterVersion } from './masterVersion.js';
 
 async function listChangedMasters(client, orgId, since) {
   return {
@@ -19,14 +19,19 @@ export function readAllMasters(pool, orgId) {
   return runInSnapshot(pool, client => listChangedMasters(client, orgId, 0));
 }
 
-/** Returns the changes after the version `cursor`, and the next cursor. */
+/**
+ * Returns the changes after the version `cursor`, and the next cursor. After a
+ * restore from a backup, a terminal can hold a cursor and records that the
+ * database lacks; it then gets every record, with `isCursorReset`.
+ */
 export function readMasterChanges(pool, orgId, cursor) {
   return runInSnapshot(pool, async client => {
-    const masterVersion = await readMasterVersion(client, orgId);
-    // A cursor is ahead only if the database was restored from a backup.
-    const since = cursor > masterVersion ? 0 : cursor;
+    const isCursorReset =
+      cursor > 0 && !(await isIssuedMasterVersion(client, orgId, cursor));
+    const since = isCursorReset ? 0 : cursor;
     return {
-      masterVersion,
+      masterVersion: await readMasterVersion(client, orgId),
+      ...(isCursorReset && { isCursorReset }),
       ...(await listChangedMasters(client, orgId, since)),
       shippingPlans: await listShippingPlansChangedSince(client, orgId, since),
     };

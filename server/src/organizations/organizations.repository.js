@@ -1,6 +1,6 @@
+import { normalizeIdentifier } from '@tallybay/domain';
 import { mapConstraintErrors, queryRow } from '../database/queries.js';
 import { createAlreadyExistsError } from '../http/apiErrors.js';
-import { normalizeIdentifier } from '../validation/identifiers.js';
 
 export function findOrganization(database, orgId) {
   return queryRow(

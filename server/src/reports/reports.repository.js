@@ -71,7 +71,7 @@ export function listAllReportRows(database, orgId, query) {
 export function sumShipments(database, orgId, filter) {
   return queryRow(
     database,
-    `SELECT count(*) AS "shipmentCount", coalesce(sum(total_cases), 0) AS cases,
+    `SELECT coalesce(sum(total_cases), 0) AS "totalCases",
        coalesce(sum(overlap_count), 0) AS "overlapCount",
        sum(planned_cases)::bigint AS "plannedCases",
        sum(missing_cases)::bigint AS "missingCases",

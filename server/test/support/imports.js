@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { selectFields } from './inspections.js';
 
 function postFile({ adminClient }, path, content, query) {
   return adminClient
@@ -52,9 +53,8 @@ export function importPlan(organization, customer, shipDate, content, query) {
 
 /** Returns the values of `fieldNames` for each of the preview's rows with `status`. */
 export function listRowValues(preview, status, ...fieldNames) {
-  return preview.rows
-    .filter(row => row.status === status)
-    .map(row => fieldNames.map(fieldName => row[fieldName]));
+  const rows = preview.rows.filter(row => row.status === status);
+  return selectFields(rows, ...fieldNames);
 }
 
 /** Asserts that the preview's only error is in `expectedRowNumber`. */

@@ -6,11 +6,12 @@ import { createPool } from '../../src/database/pool.js';
 import { createLogger } from '../../src/logging/logger.js';
 
 /**
- * Starts the server in this process, on loopback, with a database of its own.
+ * Starts the server in this process, on loopback. `database` defaults to a new one.
  * `pool` is for the test's queries and is separate from the server's.
  */
-export async function startTestApplication(environment = {}) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+export async function startTestApplication(environment = {}, database) {
+  const { databaseUrl, dropDatabase } =
+    database ?? (await createTemporaryDatabase());
   const config = loadConfig({
     ...TEST_ENVIRONMENT,
     DATABASE_URL: databaseUrl,

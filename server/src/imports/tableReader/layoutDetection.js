@@ -13,51 +13,52 @@ function normalizeTitle(title) {
 }
 
 function listColumnNumbers(cells, predicate) {
-  return cells.flatMap((cell, index) =>
-    predicate(cell, index) ? [index + 1] : [],
-  );
+  return cells.flatMap((cell, index) => (predicate(cell) ? [index + 1] : []));
 }
 
-// `listCandidateGroups(field)` gives groups of column numbers, best first. A
-// field gets no column when its best group has several, because that is a guess.
-function assignColumns(fields, listCandidateGroups) {
+// A field gets no column when its most specific title occurs twice, because
+// either choice would be a guess.
+function matchColumnsByTitle(cells, fields) {
+  const titles = cells.map(normalizeTitle);
   const columnNumbers = {};
-  for (const field of fields) {
+  for (const { name, titlePatterns } of fields) {
     const assignedNumbers = Object.values(columnNumbers);
-    const candidates = listCandidateGroups(field)
+    const candidates = titlePatterns
+      .map(pattern => listColumnNumbers(titles, title => pattern.test(title)))
       .map(group => group.filter(number => !assignedNumbers.includes(number)))
       .find(group => group.length > 0);
-    columnNumbers[field.name] =
-      candidates?.length === 1 ? candidates[0] : NO_COLUMN;
+    if (candidates?.length === 1) {
+      columnNumbers[name] = candidates[0];
+    }
   }
   return columnNumbers;
 }
 
-function matchColumnsByTitle(cells, fields) {
-  const titles = cells.map(normalizeTitle);
-  return assignColumns(fields, ({ titlePatterns }) =>
-    titlePatterns.map(pattern =>
-      listColumnNumbers(titles, title => pattern.test(title)),
-    ),
-  );
-}
-
-// With a third column, a row number or a region could pass for a field. The
-// store code is assigned last because a number of cases also looks like one.
-function matchColumnsByValue(rows, fields) {
+// Applies to a table of two columns whose values allow only one assignment.
+// With a third column, a row number or a region could pass for a field.
+function matchColumnsByValue(rows, [storeCodeField, ...otherFields]) {
   const sampleRows = rows.filter(row => countFilledCells(row) > 1);
-  const hasTwoColumns = sampleRows.every(row => countFilledCells(row) === 2);
-  const firstCells = hasTwoColumns ? (sampleRows[0]?.cells ?? []) : [];
-  return assignColumns(fields.toReversed(), ({ valuePattern }) => [
-    listColumnNumbers(firstCells, (_, index) =>
-      sampleRows.every(({ cells }) => valuePattern.test(cells[index] ?? '')),
-    ),
-  ]);
+  if (
+    sampleRows.length === 0 ||
+    sampleRows.some(row => countFilledCells(row) > 2)
+  ) {
+    return {};
+  }
+  const matchesColumn = ({ valuePattern }, number) =>
+    sampleRows.every(({ cells }) => valuePattern.test(cells[number - 1] ?? ''));
+  const numbers = listColumnNumbers(sampleRows[0].cells, Boolean);
+  const assignments = [numbers, numbers.toReversed()]
+    .filter(([codeNumber]) => matchesColumn(storeCodeField, codeNumber))
+    .flatMap(([codeNumber, otherNumber]) =>
+      otherFields
+        .filter(field => matchesColumn(field, otherNumber))
+        .map(({ name }) => ({ storeCode: codeNumber, [name]: otherNumber })),
+    );
+  return assignments.length === 1 ? assignments[0] : {};
 }
 
 function countKnownTitles({ cells }, fields) {
-  const columnNumbers = matchColumnsByTitle(cells, fields);
-  return Object.values(columnNumbers).filter(Boolean).length;
+  return Object.keys(matchColumnsByTitle(cells, fields)).length;
 }
 
 // Returns null when the first row could be data or a header with unknown titles.
@@ -110,7 +111,7 @@ export function detectLayout(rows, fields, options) {
   const columnNumbers = Object.fromEntries(
     fields.map(({ name }) => [
       name,
-      options[`${name}Column`] ?? detectedNumbers[name],
+      options[`${name}Column`] ?? detectedNumbers[name] ?? NO_COLUMN,
     ]),
   );
   const tableError =
