@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   render,
   screen,
@@ -12,47 +12,26 @@ import {
 import App from '../../App';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { createFileDatabase } from '../../dev/fakes/fileDatabase.mjs';
-import { startInMemoryServer } from '../inMemoryServer/index.mjs';
 import { openTab, submitLogin, syncMasters } from './appSteps';
 import { buildMasters } from './masterBuilders';
+import { startSeededServer } from './seededServer';
 import { createSystemEventEmitter } from './systemEvents';
-
-const USERS_BY_ROLE = {
-  operator: {
-    loginId: 'op-014',
-    password: 'operator-password',
-    displayName: 'Dock Operator',
-  },
-  lead: {
-    loginId: 'lead-002',
-    password: 'lead-password',
-    displayName: 'Shift Lead',
-  },
-};
-const TERMINAL = { code: 'DOCK-0002', name: 'Dock 2' };
 
 const teardownCallbacks = [];
 
 configure({ asyncUtilTimeout: 20000 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   for (const tearDown of teardownCallbacks.splice(0)) {
     await tearDown();
   }
 });
 
-async function startSeededServer(masters) {
-  const server = await startInMemoryServer();
-  teardownCallbacks.push(server.stopServer);
-  const users = Object.entries(USERS_BY_ROLE).map(([role, user]) => ({
-    ...user,
-    role,
-  }));
-  for (const [collection, records] of Object.entries({ ...masters, users })) {
-    records.forEach(record => server.saveRecord(collection, record));
-  }
-  return { server, terminal: server.saveRecord('terminals', TERMINAL) };
+async function startServer(masters) {
+  const seededServer = await startSeededServer(masters);
+  teardownCallbacks.push(seededServer.server.stopServer);
+  return seededServer;
 }
 
 function createDevice() {
@@ -84,23 +63,13 @@ export async function launchApp({
   serverUrl,
   credentials,
 } = {}) {
-  const { server, terminal } = serverUrl
-    ? {}
-    : await startSeededServer(masters);
+  const { server, terminal, getCredentials } = serverUrl
+    ? { getCredentials: () => credentials }
+    : await startServer(masters);
   const device = createDevice();
   const { adapters, camera } = device;
   const { emitAppState, emitBackPress } = createSystemEventEmitter();
   const appServerUrl = serverUrl ?? server.serverUrl;
-
-  function getCredentials(role = 'operator') {
-    return (
-      credentials ?? {
-        orgCode: server.organization.code,
-        terminalCode: terminal.code,
-        ...USERS_BY_ROLE[role],
-      }
-    );
-  }
 
   await renderApp(adapters, appServerUrl);
   return {
@@ -129,7 +98,7 @@ export async function launchApp({
       await screen.findByTestId('tab-Home');
     },
     async restart() {
-      cleanup();
+      await cleanupAsync();
       adapters.database.reopenDatabase();
       await renderApp(adapters, appServerUrl);
     },

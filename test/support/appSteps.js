@@ -12,8 +12,11 @@ function getActiveScope() {
   return dialog ? within(dialog) : screen;
 }
 
+// The handler's promise is not awaited: it can depend on the test's next step.
 async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 /** Waits until a control with `role` and `name` is enabled, and presses it. */

@@ -29,8 +29,8 @@ const IDLE_BANNER = {
 };
 
 function describeBanner({ title, detail, cases }) {
-  const countText = cases === null ? '' : ` ${formatQuantity(cases, 'case')}`;
-  return `${title}. ${detail}${countText}`;
+  const countText = cases === null ? '' : `, ${formatQuantity(cases, 'case')}`;
+  return `${title}${countText}. ${detail}`;
 }
 
 /** `banner` is null before the first read, and a new object after each one. */
