@@ -21,7 +21,8 @@
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:supportsRtl="true"
-    android:theme="@style/AppTheme">
+    android:theme="@style/AppTheme"
+    tools:replace="android:allowBackup">
     <!-- Without `navigation` in configChanges, connecting a Bluetooth scanner can recreate the Activity. -->
     <activity
       android:name=".MainActivity"
