@@ -25,10 +25,22 @@ const adminRoutes = [
   createPageRoute('/', () => import('./pages/setup/HomePage.jsx')),
   createPageRoute('setup', () => import('./pages/setup/SetupPage.jsx')),
   createPageRoute('account', () => import('./pages/account/AccountPage.jsx')),
-  createPageRoute('shipments', () => import('./pages/shipments/ShipmentsPage.jsx')),
-  createPageRoute('shipments/:shipmentId', () => import('./pages/shipments/ShipmentPage.jsx')),
-  createPageRoute('inspections', () => import('./pages/inspections/InspectionsPage.jsx')),
-  createPageRoute('inspections/:inspectionId', () => import('./pages/inspections/InspectionPage.jsx')),
+  createPageRoute(
+    'shipments',
+    () => import('./pages/shipments/ShipmentsPage.jsx'),
+  ),
+  createPageRoute(
+    'shipments/:shipmentId',
+    () => import('./pages/shipments/ShipmentPage.jsx'),
+  ),
+  createPageRoute(
+    'inspections',
+    () => import('./pages/inspections/InspectionsPage.jsx'),
+  ),
+  createPageRoute(
+    'inspections/:inspectionId',
+    () => import('./pages/inspections/InspectionPage.jsx'),
+  ),
   createPageRoute('cases', () => import('./pages/cases/FindCasePage.jsx')),
   createPageRoute('reports', () => import('./pages/reports/ReportsPage.jsx')),
   createPageRoute(

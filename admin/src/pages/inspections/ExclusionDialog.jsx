@@ -1,0 +1,36 @@
+import { Text, TextInput } from '@mantine/core';
+import { isNotEmpty } from '@mantine/form';
+import { useChangeExclusionMutation } from '../../api/inspectionsApi.js';
+import FormDialog from '../../components/FormDialog.jsx';
+import { useApiForm } from '../../hooks/useApiForm.js';
+
+export default function ExclusionDialog({ id, onClose }) {
+  const [changeExclusion] = useChangeExclusionMutation();
+  const apiForm = useApiForm({
+    initialValues: { exclusionReason: '' },
+    validate: { exclusionReason: isNotEmpty('Enter a reason.') },
+    submitValues: values => changeExclusion({ id, ...values }).unwrap(),
+    successMessage: 'Inspection excluded',
+    onSuccess: onClose,
+  });
+
+  return (
+    <FormDialog
+      title="Exclude from totals"
+      submitLabel="Exclude"
+      apiForm={apiForm}
+      onClose={onClose}
+    >
+      <Text>
+        Its cases will no longer count in Shipments and Reports. Its scans are
+        kept, and you can include it again at any time.
+      </Text>
+      <TextInput
+        label="Reason"
+        description="For example, “Practice run”."
+        data-autofocus
+        {...apiForm.form.getInputProps('exclusionReason')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,14 @@
+import { Text } from '@mantine/core';
+
+export default function TwoLineCell({ detail, children }) {
+  return (
+    <>
+      <div>{children}</div>
+      {detail && (
+        <Text size="sm" c="dimmed">
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { Button, Menu } from '@mantine/core';
+import { mdiTrayArrowDown } from '@mdi/js';
+import { getExportUrl } from '../../api/reportsApi.js';
+import Icon from '../../components/Icon.jsx';
+
+const FORMAT_TITLES = { xlsx: 'Excel', csv: 'CSV' };
+
+export default function ExportMenu({ filters }) {
+  function renderItems(title, view) {
+    return Object.entries(FORMAT_TITLES).map(([format, formatTitle]) => (
+      <Menu.Item
+        key={format}
+        component="a"
+        download
+        href={getExportUrl({ ...filters, view, format })}
+      >
+        {title} ({formatTitle})
+      </Menu.Item>
+    ));
+  }
+
+  return (
+    <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
+      <Menu.Target>
+        <Button leftSection={<Icon path={mdiTrayArrowDown} />}>Export</Button>
+      </Menu.Target>
+      <Menu.Dropdown>
+        {renderItems('This table', filters.view)}
+        <Menu.Divider />
+        {renderItems('One row per case', 'cases')}
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

@@ -1,0 +1,39 @@
+import { mdiBarcode } from '@mdi/js';
+import { useGetReportQuery } from '../../api/reportsApi.js';
+import EmptyState from '../../components/EmptyState.jsx';
+import PagedTable from '../../components/PagedTable.jsx';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import { getRowIndex, STORE_COLUMNS } from './resultColumns.jsx';
+
+const LABEL_COLUMN = { title: 'Label', renderCell: row => row.label };
+
+export default function MissingLabelTable({
+  filters,
+  shipmentColumns = [],
+  getRowLink,
+}) {
+  const { pagination, queryParams } = useUrlFilters({});
+  const query = useGetReportQuery({
+    ...filters,
+    ...queryParams,
+    view: 'missingLabels',
+  });
+
+  return (
+    <PagedTable
+      label="Missing labels"
+      query={query}
+      columns={[...shipmentColumns, ...STORE_COLUMNS, LABEL_COLUMN]}
+      pagination={pagination}
+      getRowKey={getRowIndex}
+      getRowLink={getRowLink}
+      emptyState={
+        <EmptyState
+          icon={mdiBarcode}
+          title="No missing labels"
+          description="A label is listed here when it is in a plan of labels and no terminal has counted it."
+        />
+      }
+    />
+  );
+}

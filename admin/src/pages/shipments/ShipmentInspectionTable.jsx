@@ -1,0 +1,31 @@
+import { mdiClipboardCheckOutline } from '@mdi/js';
+import TableCard from '../../components/TableCard.jsx';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import {
+  INSPECTION_DETAIL_COLUMNS,
+  NUMBER_COLUMN,
+} from '../inspections/inspectionColumns.jsx';
+import NoResultsState from './NoResultsState.jsx';
+
+const COLUMNS = [NUMBER_COLUMN, ...INSPECTION_DETAIL_COLUMNS];
+
+export default function ShipmentInspectionTable({ inspections }) {
+  const { filters, pagination } = useUrlFilters({});
+
+  return (
+    <TableCard
+      label="Inspections"
+      columns={COLUMNS}
+      rows={inspections}
+      pagination={pagination}
+      getRowLink={inspection => `/inspections/${inspection.id}`}
+      emptyState={
+        <NoResultsState
+          icon={mdiClipboardCheckOutline}
+          pluralNoun="inspections"
+          filters={filters}
+        />
+      }
+    />
+  );
+}
