@@ -55,12 +55,16 @@ test('sends no login request when the phone reports no connection', async () => 
   expect(phone.server.requests).toHaveLength(1);
 });
 
-test('compares the login ID trimmed and case-insensitively', async () => {
+test.each([
+  { loginId: ' OP-014 ' },
+  { loginId: 'ｏｐ－０１４' },
+  { password: 'ｏｐｅｒａｔｏｒ-password' },
+])('accepts %j, as the server does', async formChanges => {
   const phone = await createLoggedOutPhone();
 
-  expect(await logInWithoutServer(phone, { loginId: ' OP-014 ' })).toEqual({
-    isOffline: true,
-  });
+  const outcome = await logInWithoutServer(phone, formChanges);
+
+  expect(outcome).toEqual({ isOffline: true });
 });
 
 test('refuses an incorrect password', async () => {

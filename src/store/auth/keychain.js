@@ -1,9 +1,11 @@
+import { normalizeIdentifier } from '@tallybay/domain';
+
 const TOKEN_KEY = 'sessionToken';
 // One entry holds every user's credential, because the adapter can't list keys.
 const CREDENTIALS_KEY = 'credentials';
 
 // Android can lose the key that decrypts an entry. Treating the entry as absent
-// lets an online login replace it; an error would block unsent data for good.
+// lets an online login replace it; an error would block unsent data permanently.
 function readEntry(secureStorage, key) {
   return secureStorage.getItem(key).catch(() => null);
 }
@@ -21,7 +23,9 @@ export function eraseToken(secureStorage) {
 }
 
 function hasLoginId(credential, loginId) {
-  return credential.loginId.toLowerCase() === loginId.trim().toLowerCase();
+  return (
+    normalizeIdentifier(credential.loginId) === normalizeIdentifier(loginId)
+  );
 }
 
 async function readCredentials(secureStorage) {

@@ -8,8 +8,10 @@ const ITERATION_COUNT = 10000;
 const SALT_BYTE_COUNT = 16;
 
 async function deriveKey(password, { salt, iterationCount }) {
+  // The server applies NFKC too, so both accept the same input.
+  const normalizedPassword = password.normalize('NFKC');
   return bytesToHex(
-    await pbkdf2Async(sha256, password, salt, { c: iterationCount }),
+    await pbkdf2Async(sha256, normalizedPassword, salt, { c: iterationCount }),
   );
 }
 
