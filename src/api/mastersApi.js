@@ -11,7 +11,10 @@ export const MASTER_COLLECTIONS = [
 
 const FAILURE_CODES_BY_STATUS = { 401: 'sessionExpired' };
 
-/** Resolves to `masterVersion` and the records changed after version `since`. */
+/**
+ * Resolves to `masterVersion` and the records changed after version `since`.
+ * A server restored from an older backup sends every record, and `isCursorReset`.
+ */
 export async function downloadMasters(apiClient, { token, since }) {
   const response = await apiClient.get(API_PATHS.masters, {
     params: { since },

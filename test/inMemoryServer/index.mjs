@@ -4,6 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { URL } from 'node:url';
 import {
+  createBackup,
   createServerState,
   releaseTerminal,
   saveRecord,
@@ -105,6 +106,7 @@ export async function startInMemoryServer() {
     saveRecord: (collection, fields) => saveRecord(state, collection, fields),
     deleteRecord: (collection, id) => state.collections[collection].delete(id),
     releaseTerminal: terminalId => releaseTerminal(state, terminalId),
+    createBackup: () => createBackup(state),
     revokeTokens: () => state.sessionsByToken.clear(),
     listInspections: () => [...state.inspectionsById.values()],
     setSwitches(switches) {

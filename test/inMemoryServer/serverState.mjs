@@ -32,7 +32,8 @@ export function createServerState() {
     collections: Object.fromEntries(
       Object.keys(RECORD_DEFAULTS).map(collection => [collection, new Map()]),
     ),
-    masterVersion: 0,
+    writeCount: 0,
+    issuedMasterVersions: [0],
     masterVersionsByRecord: new WeakMap(),
     sessionsByToken: new Map(),
     inspectionsById: new Map(),
@@ -55,8 +56,9 @@ export function saveRecord(state, collection, fields) {
     id,
     updatedAt: new Date().toISOString(),
   };
-  state.masterVersion += 1;
-  state.masterVersionsByRecord.set(record, state.masterVersion);
+  state.writeCount += 1;
+  state.issuedMasterVersions.push(state.writeCount);
+  state.masterVersionsByRecord.set(record, state.writeCount);
   state.collections[collection].set(id, record);
   return record;
 }
@@ -72,4 +74,20 @@ export function releaseTerminal(state, terminalId) {
       state.sessionsByToken.delete(token);
     }
   }
+}
+
+/**
+ * Returns the function that restores the current data. It keeps `writeCount`,
+ * so that no master version is issued twice.
+ */
+export function createBackup(state) {
+  const collectionEntries = Object.entries(state.collections).map(
+    ([collection, recordsById]) => [collection, new Map(recordsById)],
+  );
+  const backup = {
+    collections: Object.fromEntries(collectionEntries),
+    issuedMasterVersions: [...state.issuedMasterVersions],
+    inspectionsById: new Map(state.inspectionsById),
+  };
+  return () => Object.assign(state, backup);
 }

@@ -3,6 +3,7 @@ import {
   addDays,
   formatLocalDate,
   isCountedScan,
+  normalizeIdentifier,
   PLAN_SYNC_WINDOW_DAYS,
 } from '@tallybay/domain';
 import {
@@ -23,7 +24,7 @@ export const UNAUTHORIZED_RESPONSE = createErrorResponse(
 );
 
 function isSameCode(storedCode, enteredCode = '') {
-  return storedCode.toLowerCase() === enteredCode.trim().toLowerCase();
+  return normalizeIdentifier(storedCode) === normalizeIdentifier(enteredCode);
 }
 
 function pickFields(record, fields) {
@@ -70,7 +71,9 @@ function handleLogin(state, { body }) {
 }
 
 function handleMasterSync(state, { searchParams }) {
-  const since = Number(searchParams.get('since')) || 0;
+  const cursor = Number(searchParams.get('since')) || 0;
+  const isCursorReset = !state.issuedMasterVersions.includes(cursor);
+  const since = isCursorReset ? 0 : cursor;
   const today = formatLocalDate(new Date());
   const firstPlanDate = addDays(today, -PLAN_SYNC_WINDOW_DAYS);
   const listChanges = collection =>
@@ -78,7 +81,8 @@ function handleMasterSync(state, { searchParams }) {
       record => state.masterVersionsByRecord.get(record) > since,
     );
   const body = {
-    masterVersion: state.masterVersion,
+    masterVersion: state.issuedMasterVersions.at(-1),
+    ...(isCursorReset && { isCursorReset }),
     customers: listChanges('customers'),
     stores: listChanges('stores'),
     labelFormats: listChanges('labelFormats'),

@@ -48,7 +48,7 @@ async function downloadAndSaveMasters(context, since) {
   try {
     const masters = await downloadMasters(apiClient, { token, since });
     saveMasters(database, masters, {
-      isFullSnapshot: since === 0,
+      isFullSnapshot: since === 0 || masters.isCursorReset,
       syncedAt: new Date(),
     });
     return { changedCounts: countRecords(masters) };
