@@ -11,11 +11,12 @@ export default defineConfig({
     rolldownOptions: {
       output: {
         // React changes less often than the pages, so its chunk stays cached.
+        // react-dom/server is excluded, because only Billing uses it.
         codeSplitting: {
           groups: [
             {
               name: 'react',
-              test: /node_modules[\\/]react(-dom|-router)?[\\/]/,
+              test: /node_modules[\\/]react(-dom|-router)?[\\/](?!.*server)/,
             },
           ],
         },

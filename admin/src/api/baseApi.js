@@ -35,6 +35,6 @@ export const baseApi = createApi({
   baseQuery: sendSessionRequest,
   // Terminals and other admins change the data, so every page loads it anew.
   keepUnusedDataFor: 0,
-  tagTypes: ['Session', 'Record', 'Inspection', 'ShippingPlan', 'Billing'],
+  tagTypes: ['Session', 'Record', 'Billing'],
   endpoints: () => ({}),
 });

@@ -4,7 +4,6 @@ export const {
   useGetUsageQuery,
   useGetBillingDetailsQuery,
   useSaveBillingDetailsMutation,
-  useListInvoicesQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     getUsage: build.query({ query: () => 'billing/usage' }),
@@ -15,9 +14,6 @@ export const {
     saveBillingDetails: build.mutation({
       query: body => ({ method: 'PUT', url: 'billing/details', body }),
       invalidatesTags: invalidateOnSuccess(['Billing']),
-    }),
-    listInvoices: build.query({
-      query: params => ({ url: 'billing/invoices', params }),
     }),
   }),
 });

@@ -26,6 +26,7 @@ export const {
   useLazyGetRecordQuery,
   useSaveRecordMutation,
   useReleaseTerminalMutation,
+  useGetQuantityListQuery,
   useGetMastersQuery,
   useGetSetupChecklistQuery,
 } = baseApi.injectEndpoints({
@@ -53,6 +54,9 @@ export const {
     releaseTerminal: build.mutation({
       query: id => ({ url: `terminals/${id}/release`, method: 'POST' }),
       invalidatesTags: invalidateOnSuccess(['Record']),
+    }),
+    getQuantityList: build.query({
+      query: ({ collection, id }) => `${collection}/${id}/quantity-list`,
     }),
     getMasters: build.query({ query: () => 'masters' }),
     getSetupChecklist: build.query({

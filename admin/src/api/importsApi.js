@@ -15,7 +15,7 @@ export const { usePreviewImportMutation, useImportFileMutation } =
       }),
       importFile: build.mutation({
         query: request => createImportRequest(request, false),
-        invalidatesTags: invalidateOnSuccess(['Record', 'ShippingPlan']),
+        invalidatesTags: invalidateOnSuccess(['Record']),
       }),
     }),
   });

@@ -2,7 +2,6 @@ import { Button, Stack } from '@mantine/core';
 import { useApiForm } from '../hooks/useApiForm.js';
 import Dialog from './Dialog.jsx';
 import DialogActions from './DialogActions.jsx';
-import Notice from './Notice.jsx';
 
 /** Closes once `onConfirm` has resolved, and shows the error if it rejects. */
 export default function ConfirmationDialog({
@@ -25,8 +24,11 @@ export default function ConfirmationDialog({
     <Dialog title={title} onClose={onClose}>
       <Stack>
         <div>{children}</div>
-        {errorMessage && <Notice color="red">{errorMessage}</Notice>}
-        <DialogActions cancelLabel={cancelLabel} onCancel={onClose}>
+        <DialogActions
+          errorMessage={errorMessage}
+          cancelLabel={cancelLabel}
+          onCancel={onClose}
+        >
           <Button
             color={isDestructive ? 'red' : undefined}
             loading={form.submitting}

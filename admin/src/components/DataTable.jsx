@@ -2,18 +2,26 @@ import { Anchor, Table, VisuallyHidden } from '@mantine/core';
 import { Link, useNavigate } from 'react-router';
 import classes from './DataTable.module.css';
 
-function getCellProps({ isNumeric, isActions, width }) {
+function getCellProps({ isNumeric, isActions, isSingleLine, width }) {
+  const isEndAligned = isNumeric || isActions;
   return {
     w: width,
-    className: isNumeric || isActions ? classes.endAligned : undefined,
+    mod: {
+      'end-aligned': isEndAligned,
+      'single-line': isEndAligned || isSingleLine,
+    },
   };
 }
 
+/**
+ * Each of `columns` is `{ title, renderCell, width, isNumeric, isActions,
+ * isSingleLine }`. With `getRowLink`, the first cell is the row's link.
+ */
 export default function DataTable({
   label,
   columns,
   rows,
-  getRowKey = row => row.id,
+
   getRowLink,
 }) {
   const navigate = useNavigate();
@@ -68,7 +76,7 @@ export default function DataTable({
         <Table.Tbody>
           {rows.map((row, rowIndex) => (
             <Table.Tr
-              key={getRowKey(row, rowIndex)}
+              key={row.id ?? rowIndex}
               className={getRowLink && classes.linkedRow}
               onClick={getRowLink && (event => handleRowClick(event, row))}
             >

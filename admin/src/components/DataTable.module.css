@@ -6,11 +6,20 @@
   td {
     max-width: 26rem;
   }
-}
 
-.endAligned {
-  text-align: end;
-  white-space: nowrap;
+  [data-end-aligned] {
+    text-align: end;
+  }
+
+  [data-single-line] {
+    white-space: nowrap;
+  }
+
+  /* The previous rows remain while the next ones load. The delay prevents flicker. */
+  [aria-busy='true'] & {
+    opacity: 0.5;
+    transition: opacity 0s 200ms;
+  }
 }
 
 .linkedRow {

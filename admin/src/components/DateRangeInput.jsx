@@ -16,7 +16,7 @@ function listPresets() {
     createPreset('Today', today, today),
     createPreset('Yesterday', yesterday, yesterday),
     createPreset('Last 7 days', today.subtract(6, 'day'), today),
-    createPreset('This month', today.startOf('month'), today.endOf('month')),
+    createPreset('This month', today.startOf('month'), today),
     createPreset(
       'Last month',
       lastMonth.startOf('month'),
@@ -44,6 +44,7 @@ export default function DateRangeInput({ from, to, onChange, ...inputProps }) {
     <DatePickerInput
       type="range"
       allowSingleDateInRange
+      weekendDays={[]}
       miw={280}
       placeholder="All dates"
       valueFormat="MMM D, YYYY"

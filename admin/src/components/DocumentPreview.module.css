@@ -1,7 +1,7 @@
 .viewport {
   position: relative;
   width: 100%;
-  max-height: max(20rem, 90dvh - 9rem);
+  max-height: max(20rem, 90dvh - 11rem);
   overflow: hidden;
   border: 1px solid var(--mantine-color-gray-4);
   border-radius: var(--mantine-radius-sm);

@@ -4,7 +4,8 @@ import { getErrorMessage } from '../api/apiErrors.js';
 import EmptyState from './EmptyState.jsx';
 
 export default function ErrorState({ error, onRetry }) {
-  if (error.status === 404) {
+  // A query's parameters come from the URL, so a 400 means a malformed link.
+  if (error.status === 404 || error.status === 400) {
     return (
       <EmptyState
         icon={mdiFileQuestionOutline}

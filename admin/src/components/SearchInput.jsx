@@ -1,6 +1,7 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { mdiMagnify } from '@mdi/js';
+import { MAX_LABEL_LENGTH } from '@tallybay/domain';
 import { useState } from 'react';
 import Icon from './Icon.jsx';
 
@@ -24,6 +25,7 @@ export default function SearchInput({ value, onChange, ...inputProps }) {
   return (
     <TextInput
       type="search"
+      maxLength={MAX_LABEL_LENGTH}
       w={320}
       maw="100%"
       leftSection={<Icon path={mdiMagnify} />}

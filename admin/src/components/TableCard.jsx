@@ -1,4 +1,5 @@
 import { Card, Divider, Title } from '@mantine/core';
+import { useRef } from 'react';
 import { PAGE_SIZE } from '../utils/paging.js';
 import DataTable from './DataTable.jsx';
 import TablePagination from './TablePagination.jsx';
@@ -20,10 +21,16 @@ export default function TableCard({
   isFetching,
   ...tableProps
 }) {
+  const cardRef = useRef(null);
   const rowCount = totalCount ?? rows.length;
 
+  function showPage(page) {
+    pagination.setPage(page);
+    cardRef.current.scrollIntoView();
+  }
+
   return (
-    <Card padding={0} aria-busy={isFetching}>
+    <Card ref={cardRef} padding={0} aria-busy={isFetching}>
       {title && (
         <Title order={2} px="lg" py="sm">
           {title}
@@ -38,7 +45,11 @@ export default function TableCard({
             {...tableProps}
           />
           <Divider />
-          <TablePagination totalCount={rowCount} {...pagination} />
+          <TablePagination
+            totalCount={rowCount}
+            page={pagination.page}
+            onChange={showPage}
+          />
         </div>
       )}
     </Card>

@@ -12,7 +12,7 @@ function describeRowRange(page, totalCount) {
     : `${formatCount(firstRowNumber)} to ${formatCount(lastRowNumber)} of ${formatCount(totalCount)}`;
 }
 
-export default function TablePagination({ page, setPage, totalCount }) {
+export default function TablePagination({ page, totalCount, onChange }) {
   const pageCount = Math.ceil(totalCount / PAGE_SIZE);
 
   return (
@@ -24,7 +24,7 @@ export default function TablePagination({ page, setPage, totalCount }) {
         <Pagination
           total={pageCount}
           value={page}
-          onChange={setPage}
+          onChange={onChange}
           radius="xl"
           getItemProps={itemPage => ({ 'aria-label': `Page ${itemPage}` })}
           getControlProps={control => ({

@@ -24,7 +24,10 @@ export function useApiForm({
       .map(field => fieldErrors[field]);
     form.setErrors(fieldErrors);
     setErrorMessage(messagesWithoutInput.join(' '));
-    fields.map(form.getInputNode).find(Boolean)?.focus();
+    const invalidInputs = fields.map(form.getInputNode);
+    [...document.querySelectorAll('input, textarea')]
+      .find(input => invalidInputs.includes(input))
+      ?.focus();
   }
 
   function showFailure(error) {

@@ -8,11 +8,11 @@ function parsePage(text) {
 
 /**
  * Keeps a table's filters and page in the query string, so that they survive a
- * reload and can be shared. Values equal to `defaultFilters` are omitted.
+ * reload and can be shared. `defaultFilters` applies to absent keys.
  */
 export function useUrlFilters(defaultFilters, { pageKey = 'page' } = {}) {
   const [searchParams, setSearchParams] = useSearchParams();
-  const defaultValues = { ...defaultFilters, [pageKey]: 1 };
+  const defaultValues = { ...defaultFilters, [pageKey]: '' };
   const page = parsePage(searchParams.get(pageKey));
   const filters = Object.fromEntries(
     Object.entries(defaultFilters).map(([key, defaultValue]) => [
@@ -24,7 +24,7 @@ export function useUrlFilters(defaultFilters, { pageKey = 'page' } = {}) {
   function updateSearchParams(values) {
     const nextParams = new URLSearchParams(searchParams);
     for (const [key, value] of Object.entries(values)) {
-      if (value === defaultValues[key]) {
+      if (value === '' && defaultValues[key] === '') {
         nextParams.delete(key);
       } else {
         nextParams.set(key, value);
@@ -39,7 +39,7 @@ export function useUrlFilters(defaultFilters, { pageKey = 'page' } = {}) {
 
   return {
     filters,
-    setFilters: values => updateSearchParams({ ...values, [pageKey]: 1 }),
+    setFilters: values => updateSearchParams({ ...values, [pageKey]: '' }),
     pagination: {
       page,
       setPage: nextPage => updateSearchParams({ [pageKey]: nextPage }),

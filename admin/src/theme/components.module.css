@@ -33,6 +33,11 @@
   font-weight: 600;
 }
 
+/* Keeps a focused input clear of the sticky title and DialogActions. */
+.modalContent {
+  scroll-padding-block: 6rem;
+}
+
 .modalTitle {
   font-size: var(--mantine-font-size-xl);
   font-weight: 800;

@@ -61,7 +61,7 @@ export const theme = createTheme({
         overlayProps: { color: palette.navy[9], backgroundOpacity: 0.5 },
         closeButtonProps: { 'aria-label': 'Close dialog', size: 'lg' },
       },
-      classNames: { title: classes.modalTitle },
+      classNames: { content: classes.modalContent, title: classes.modalTitle },
     },
     MultiSelect: { defaultProps: { rightSection: CHEVRON } },
     NumberInput: {
@@ -71,6 +71,7 @@ export const theme = createTheme({
         hideControls: true,
       },
     },
+    Popover: { defaultProps: { shadow: 'md' } },
     Radio: {
       defaultProps: { size: 'md' },
       classNames: { radio: classes.choice },

@@ -29,10 +29,7 @@ export default function BillingDetailsCard() {
             items={[
               { label: 'Company name', value: companyName },
               { label: 'Contact', value: contact },
-              {
-                label: 'Address',
-                value: address.replaceAll('\n', ', ') || 'Not entered',
-              },
+              { label: 'Address', value: address || 'Not entered' },
               { label: 'Tax ID', value: taxId },
             ]}
           />

@@ -1,6 +1,6 @@
 import { mdiReceiptTextOutline } from '@mdi/js';
 import { formatCount, formatMoney } from '@tallybay/domain';
-import { useListInvoicesQuery } from '../../api/billingApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import RowAction from '../../components/RowAction.jsx';
@@ -11,7 +11,11 @@ import InvoiceDialog from './InvoiceDialog.jsx';
 import { formatMonth, getPaymentStatus } from './invoiceDisplay.js';
 
 const COLUMNS = [
-  { title: 'Number', renderCell: invoice => invoice.number },
+  {
+    title: 'Number',
+    isSingleLine: true,
+    renderCell: invoice => invoice.number,
+  },
   { title: 'Month', renderCell: invoice => formatMonth(invoice.month) },
   {
     title: 'Terminals',
@@ -23,7 +27,11 @@ const COLUMNS = [
     isNumeric: true,
     renderCell: invoice => formatMoney(invoice.totalMinorUnits, invoice),
   },
-  { title: 'Due', renderCell: invoice => formatDate(invoice.dueDate) },
+  {
+    title: 'Due',
+    isSingleLine: true,
+    renderCell: invoice => formatDate(invoice.dueDate),
+  },
   {
     title: 'Status',
     renderCell(invoice) {
@@ -48,7 +56,10 @@ const COLUMNS = [
 
 export default function InvoiceTable() {
   const { pagination, queryParams } = useUrlFilters({});
-  const query = useListInvoicesQuery(queryParams);
+  const query = useListRecordsQuery({
+    collection: 'billing/invoices',
+    ...queryParams,
+  });
 
   return (
     <PagedTable

@@ -3,21 +3,17 @@ import { formatCount, formatMoney } from '@tallybay/domain';
 import EmptyState from '../../components/EmptyState.jsx';
 import MetricsCard from '../../components/MetricsCard.jsx';
 import TableCard from '../../components/TableCard.jsx';
+import {
+  createCountColumn,
+  createTimeColumn,
+} from '../../components/tableColumns.js';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { formatDateTime } from '../../utils/formatting.js';
 import { formatMonth } from './invoiceDisplay.js';
 
 const COLUMNS = [
   { title: 'Terminal', renderCell: terminal => terminal.name },
-  {
-    title: 'Last sent',
-    renderCell: terminal => formatDateTime(terminal.lastSentAt),
-  },
-  {
-    title: 'Inspections sent',
-    isNumeric: true,
-    renderCell: terminal => formatCount(terminal.inspectionCount),
-  },
+  createTimeColumn('Last sent', 'lastSentAt'),
+  createCountColumn('Inspections sent', 'inspectionCount'),
 ];
 
 function listChargeMetrics({ price, totalMinorUnits }) {

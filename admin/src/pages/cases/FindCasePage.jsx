@@ -1,11 +1,13 @@
 import { Card } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { serializeParams } from '../../api/baseApi.js';
-import { useFindCaseQuery } from '../../api/inspectionsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
+import ShipmentFilters from '../../components/ShipmentFilters.jsx';
+import TwoLineCell from '../../components/TwoLineCell.jsx';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
 import { formatDate } from '../../utils/formatting.js';
 import {
@@ -13,11 +15,8 @@ import {
   SCAN_SOURCE_TITLES,
   SCAN_STORE_COLUMN,
   SCANNED_COLUMN,
-} from '../inspections/scanColumns.jsx';
-import ScanResult from '../inspections/ScanResult.jsx';
-import TwoLineCell from '../inspections/TwoLineCell.jsx';
-import { getRowIndex } from '../shipments/resultColumns.jsx';
-import ShipmentFilters from '../shipments/ShipmentFilters.jsx';
+} from '../results/scanColumns.jsx';
+import ScanResult from '../results/ScanResult.jsx';
 import CaseSearchForm from './CaseSearchForm.jsx';
 
 const DEFAULT_FILTERS = { search: '', customerId: '', from: '', to: '' };
@@ -63,7 +62,19 @@ export default function FindCasePage() {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
   const hasSearch = filters.search.trim() !== '';
-  const query = useFindCaseQuery(queryParams, { skip: !hasSearch });
+  const query = useListRecordsQuery(
+    { collection: 'cases', ...queryParams },
+    { skip: !hasSearch },
+  );
+
+  // Repeating a search finds the scans that have arrived since.
+  function findCase(search) {
+    if (hasSearch && search === filters.search) {
+      query.refetch();
+    } else {
+      setFilters({ search });
+    }
+  }
 
   return (
     <>
@@ -72,10 +83,7 @@ export default function FindCasePage() {
         description="See when a case was scanned, by whom and on which terminal."
       />
       <FilterBar>
-        <CaseSearchForm
-          search={filters.search}
-          onSearch={search => setFilters({ search })}
-        />
+        <CaseSearchForm search={filters.search} onSearch={findCase} />
         <ShipmentFilters filters={filters} onChange={setFilters} />
       </FilterBar>
       {hasSearch ? (
@@ -84,7 +92,6 @@ export default function FindCasePage() {
           query={query}
           columns={COLUMNS}
           pagination={pagination}
-          getRowKey={getRowIndex}
           getRowLink={getScanLink}
           emptyState={
             <EmptyState

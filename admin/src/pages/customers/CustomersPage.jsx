@@ -1,22 +1,18 @@
 import { mdiDomain, mdiPlus } from '@mdi/js';
-import { formatCount } from '@tallybay/domain';
 import { useNavigate } from 'react-router';
 import ActivationAction from '../../components/ActivationAction.jsx';
 import DialogButton from '../../components/DialogButton.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import RecordTable from '../../components/RecordTable.jsx';
-import EditCustomerAction from './EditCustomerAction.jsx';
+import { createCountColumn } from '../../components/tableColumns.js';
 import CustomerDialog from './CustomerDialog.jsx';
+import EditCustomerAction from './EditCustomerAction.jsx';
 
 const COLUMNS = [
   { title: 'Customer', renderCell: customer => customer.name },
   { title: 'Code', renderCell: customer => customer.code },
-  {
-    title: 'Active stores',
-    isNumeric: true,
-    renderCell: customer => formatCount(customer.storeCount),
-  },
+  createCountColumn('Active stores', 'storeCount'),
   {
     title: 'Label formats',
     isNumeric: true,

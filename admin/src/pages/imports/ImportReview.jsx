@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { formatQuantity } from '@tallybay/domain';
 import { useMemo, useState } from 'react';
 import { getErrorMessage } from '../../api/apiErrors.js';
@@ -83,24 +83,22 @@ export default function ImportReview({
           valueColumns={listValueColumns(preview)}
         />
       )}
-      <Stack gap={0} pos="sticky" bottom={0} bg="white" pb="lg" mb="-lg">
-        {importError && (
-          <Notice color="red">{getErrorMessage(importError)}</Notice>
+      <DialogActions
+        errorMessage={importError && getErrorMessage(importError)}
+        onCancel={onCancel}
+      >
+        {error ? (
+          <Button onClick={retryPreview}>Try again</Button>
+        ) : (
+          <Button
+            disabled={!canImport}
+            loading={importResult.isLoading}
+            onClick={submitImport}
+          >
+            Import
+          </Button>
         )}
-        <DialogActions onCancel={onCancel}>
-          {error ? (
-            <Button onClick={retryPreview}>Try again</Button>
-          ) : (
-            <Button
-              disabled={!canImport}
-              loading={importResult.isLoading}
-              onClick={submitImport}
-            >
-              Import
-            </Button>
-          )}
-        </DialogActions>
-      </Stack>
+      </DialogActions>
     </>
   );
 }

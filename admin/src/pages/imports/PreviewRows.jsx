@@ -65,7 +65,6 @@ export default function PreviewRows({ counts, rows, valueColumns }) {
           label={title}
           columns={columns}
           rows={tabRows}
-          getRowKey={(row, index) => index}
           pagination={{ page, setPage }}
         />
       </Tabs.Panel>

@@ -1,7 +1,7 @@
 import { formatCount } from '@tallybay/domain';
+import { STORE_COLUMNS } from '../../components/tableColumns.js';
 import { showSuccessToast } from '../../utils/toasts.js';
 import ImportDialog from './ImportDialog.jsx';
-import { STORE_COLUMNS } from './storeColumns.js';
 
 const FIELDS = [
   { name: 'storeCode', title: 'Store code' },

@@ -9,15 +9,15 @@ import { usePreviewImportMutation } from '../../api/importsApi.js';
 export function useImportPreview(request) {
   const [previewImport, { data, error, isSuccess, originalArgs }] =
     usePreviewImportMutation();
-  const [preview, setPreview] = useState(null);
+  const [lastPreview, setLastPreview] = useState(null);
 
   useEffect(() => previewImport(request).abort, [previewImport, request]);
 
-  if (data && data !== preview) {
-    setPreview(data);
+  if (data && data !== lastPreview) {
+    setLastPreview(data);
   }
   return {
-    preview,
+    preview: data ?? lastPreview,
     error,
     isCurrent: isSuccess && originalArgs === request,
     retryPreview: () => previewImport(request),

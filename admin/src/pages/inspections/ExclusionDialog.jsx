@@ -1,15 +1,14 @@
 import { Text, TextInput } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
-import { useChangeExclusionMutation } from '../../api/inspectionsApi.js';
 import FormDialog from '../../components/FormDialog.jsx';
-import { useApiForm } from '../../hooks/useApiForm.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
 
 export default function ExclusionDialog({ id, onClose }) {
-  const [changeExclusion] = useChangeExclusionMutation();
-  const apiForm = useApiForm({
-    initialValues: { exclusionReason: '' },
+  const apiForm = useRecordForm({
+    collection: 'inspections',
+    record: { id },
+    defaultValues: { exclusionReason: '' },
     validate: { exclusionReason: isNotEmpty('Enter a reason.') },
-    submitValues: values => changeExclusion({ id, ...values }).unwrap(),
     successMessage: 'Inspection excluded',
     onSuccess: onClose,
   });

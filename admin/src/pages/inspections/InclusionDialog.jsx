@@ -1,15 +1,21 @@
-import { useChangeExclusionMutation } from '../../api/inspectionsApi.js';
+import { useSaveRecordMutation } from '../../api/collectionsApi.js';
 import ConfirmationDialog from '../../components/ConfirmationDialog.jsx';
 
 export default function InclusionDialog({ id, onClose }) {
-  const [changeExclusion] = useChangeExclusionMutation();
+  const [saveRecord] = useSaveRecordMutation();
 
   return (
     <ConfirmationDialog
       title="Include in totals?"
       confirmLabel="Include"
       successMessage="Inspection included"
-      onConfirm={() => changeExclusion({ id, exclusionReason: null }).unwrap()}
+      onConfirm={() =>
+        saveRecord({
+          collection: 'inspections',
+          id,
+          exclusionReason: null,
+        }).unwrap()
+      }
       onClose={onClose}
     >
       Its cases will count in Shipments and Reports again.

@@ -1,12 +1,12 @@
 import { formatDocumentNumber } from '@tallybay/domain';
 import { useParams } from 'react-router';
-import { useGetInspectionQuery } from '../../api/inspectionsApi.js';
+import { useGetRecordQuery } from '../../api/collectionsApi.js';
 import PageHeader from '../../components/PageHeader.jsx';
 import QueryResult from '../../components/QueryResult.jsx';
-import QuantityListButton from '../shipments/QuantityListButton.jsx';
-import UrlTabs from '../shipments/UrlTabs.jsx';
+import UrlTabs from '../../components/UrlTabs.jsx';
+import InspectionStatusBadge from '../results/InspectionStatusBadge.jsx';
+import QuantityListButton from '../results/QuantityListButton.jsx';
 import ExclusionButton from './ExclusionButton.jsx';
-import InspectionStatusBadge from './InspectionStatusBadge.jsx';
 import InspectionStoreTable from './InspectionStoreTable.jsx';
 import InspectionSummary from './InspectionSummary.jsx';
 import ScanTable from './ScanTable.jsx';
@@ -28,7 +28,10 @@ function listTabs({ id, stores }) {
 
 export default function InspectionPage() {
   const { inspectionId } = useParams();
-  const query = useGetInspectionQuery(inspectionId);
+  const query = useGetRecordQuery({
+    collection: 'inspections',
+    id: inspectionId,
+  });
 
   return (
     <QueryResult query={query}>
@@ -40,9 +43,14 @@ export default function InspectionPage() {
             badge={<InspectionStatusBadge status={inspection.status} />}
           >
             {inspection.status !== 'cancelled' && (
-              <ExclusionButton inspection={inspection} />
+              <>
+                <ExclusionButton inspection={inspection} />
+                <QuantityListButton
+                  collection="inspections"
+                  id={inspection.id}
+                />
+              </>
             )}
-            <QuantityListButton collection="inspections" id={inspection.id} />
           </PageHeader>
           <InspectionSummary inspection={inspection} />
           <UrlTabs tabs={listTabs(inspection)} />

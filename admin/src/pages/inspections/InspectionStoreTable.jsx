@@ -1,8 +1,9 @@
 import { mdiStoreOutline } from '@mdi/js';
 import EmptyState from '../../components/EmptyState.jsx';
 import TableCard from '../../components/TableCard.jsx';
+import { STORE_COLUMNS } from '../../components/tableColumns.js';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { CASES_COLUMN, STORE_COLUMNS } from '../shipments/resultColumns.jsx';
+import { CASES_COLUMN } from '../results/resultColumns.jsx';
 
 const COLUMNS = [...STORE_COLUMNS, CASES_COLUMN];
 
@@ -14,7 +15,6 @@ export default function InspectionStoreTable({ stores }) {
       label="Stores"
       columns={COLUMNS}
       rows={stores}
-      getRowKey={store => store.storeId}
       pagination={pagination}
       emptyState={
         <EmptyState

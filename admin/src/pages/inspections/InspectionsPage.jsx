@@ -1,20 +1,20 @@
 import { mdiClipboardCheckOutline } from '@mdi/js';
-import { useListInspectionsQuery } from '../../api/inspectionsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import RecordSelect from '../../components/RecordSelect.jsx';
-import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import NoResultsState from '../shipments/NoResultsState.jsx';
+import ShipmentFilters from '../../components/ShipmentFilters.jsx';
 import {
   CUSTOMER_COLUMN,
   SHIP_DATE_COLUMN,
-} from '../shipments/resultColumns.jsx';
-import ShipmentFilters from '../shipments/ShipmentFilters.jsx';
+} from '../../components/tableColumns.js';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
 import {
   INSPECTION_DETAIL_COLUMNS,
   NUMBER_COLUMN,
-} from './inspectionColumns.jsx';
+} from '../results/inspectionColumns.jsx';
+import NoResultsState from '../results/NoResultsState.jsx';
 
 const DEFAULT_FILTERS = {
   customerId: '',
@@ -33,7 +33,10 @@ const COLUMNS = [
 export default function InspectionsPage() {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
-  const query = useListInspectionsQuery(queryParams);
+  const query = useListRecordsQuery({
+    collection: 'inspections',
+    ...queryParams,
+  });
 
   return (
     <>
@@ -48,6 +51,7 @@ export default function InspectionsPage() {
           label="Terminal"
           placeholder="All terminals"
           clearable
+          w={200}
           value={filters.terminalId}
           onChange={terminalId => setFilters({ terminalId })}
         />
@@ -56,6 +60,7 @@ export default function InspectionsPage() {
           label="User"
           placeholder="All users"
           clearable
+          w={200}
           value={filters.userId}
           onChange={userId => setFilters({ userId })}
         />

@@ -1,7 +1,7 @@
 import { Checkbox, Select } from '@mantine/core';
 import { mdiBarcodeScan } from '@mdi/js';
 import { SCAN_RESULT_TITLES } from '@tallybay/domain';
-import { useListScansQuery } from '../../api/inspectionsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
@@ -13,8 +13,8 @@ import {
   SCAN_SOURCE_TITLES,
   SCAN_STORE_COLUMN,
   SCANNED_COLUMN,
-} from './scanColumns.jsx';
-import ScanResult from './ScanResult.jsx';
+} from '../results/scanColumns.jsx';
+import ScanResult from '../results/ScanResult.jsx';
 
 const DEFAULT_FILTERS = { search: '', result: '', void: '' };
 const COLUMNS = [
@@ -29,7 +29,10 @@ const COLUMNS = [
 export default function ScanTable({ inspectionId }) {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
-  const query = useListScansQuery({ inspectionId, ...queryParams });
+  const query = useListRecordsQuery({
+    collection: `inspections/${inspectionId}/scans`,
+    ...queryParams,
+  });
 
   return (
     <>
@@ -41,7 +44,6 @@ export default function ScanTable({ inspectionId }) {
         />
         <Select
           label="Result"
-          allowDeselect={false}
           data={createOptions({ '': 'All results', ...SCAN_RESULT_TITLES })}
           value={filters.result}
           onChange={result => setFilters({ result })}

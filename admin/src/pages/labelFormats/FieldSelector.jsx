@@ -49,6 +49,7 @@ export default function FieldSelector({ form }) {
             <Radio.Card
               key={field}
               value={field}
+              tabIndex={field === activeField ? 0 : -1}
               className={classes.fieldChip}
               c={color}
               bg={`${color}.1`}

@@ -6,11 +6,14 @@ import {
   validateLabelFormat,
 } from '@tallybay/domain';
 import { useMemo } from 'react';
+import Notice from '../../components/Notice.jsx';
 import { parseRange } from './characterRanges.js';
 import { convertToLabelFormat } from './labelFormatValues.js';
 import PreviewWarnings from './PreviewWarnings.jsx';
 import ResultBanner from './ResultBanner.jsx';
 import { indexCustomers, previewDraftFormat } from './terminalSimulation.js';
+
+const PRINTED_SEPARATOR_PATTERN = /[ ()]/;
 
 // Returns what the admin has to do before a result can be computed, if anything.
 function findNextStep(values, draftFormat) {
@@ -91,6 +94,14 @@ export default function TerminalPreview({
           )}
         </Stack>
       </Card>
+      {PRINTED_SEPARATOR_PATTERN.test(
+        normalizeLabelText(values.sampleLabel),
+      ) && (
+        <Notice color="orange" title="Did you type this sample?">
+          Spaces and brackets printed under a barcode usually aren’t in the
+          barcode itself. Remove them unless a scanner entered them.
+        </Notice>
+      )}
       {preview && <PreviewWarnings preview={preview} />}
     </>
   );

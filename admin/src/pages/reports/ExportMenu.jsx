@@ -1,6 +1,6 @@
 import { Button, Menu } from '@mantine/core';
 import { mdiTrayArrowDown } from '@mdi/js';
-import { getExportUrl } from '../../api/reportsApi.js';
+import { serializeParams } from '../../api/baseApi.js';
 import Icon from '../../components/Icon.jsx';
 
 const FORMAT_TITLES = { xlsx: 'Excel', csv: 'CSV' };
@@ -12,7 +12,7 @@ export default function ExportMenu({ filters }) {
         key={format}
         component="a"
         download
-        href={getExportUrl({ ...filters, view, format })}
+        href={`/api/reports/export?${serializeParams({ ...filters, view, format })}`}
       >
         {title} ({formatTitle})
       </Menu.Item>

@@ -1,10 +1,11 @@
+import { Text } from '@mantine/core';
 import { mdiTableLarge } from '@mdi/js';
-import { useGetReportQuery } from '../../api/reportsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import PagedTable from '../../components/PagedTable.jsx';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import NoResultsState from '../shipments/NoResultsState.jsx';
-import { getRowIndex, listTotalColumns } from '../shipments/resultColumns.jsx';
-import TotalsCard from '../shipments/TotalsCard.jsx';
+import NoResultsState from '../results/NoResultsState.jsx';
+import { listTotalColumns } from '../results/resultColumns.jsx';
+import TotalsCard from '../results/TotalsCard.jsx';
 
 export default function ReportTable({
   view,
@@ -13,18 +14,28 @@ export default function ReportTable({
   getRowLink,
 }) {
   const { pagination, queryParams } = useUrlFilters({});
-  const query = useGetReportQuery({ ...filters, ...queryParams, view });
+  const query = useListRecordsQuery({
+    collection: 'reports',
+    ...filters,
+    ...queryParams,
+    view,
+  });
   const totals = query.isError ? undefined : query.data?.totals;
 
   return (
     <>
       {totals && <TotalsCard totals={totals} />}
+      {totals?.plannedCases > 0 && (
+        <Text size="sm" c="dimmed">
+          Planned, Short and Over cover only the shipments that have a plan. A
+          planned case is short until a terminal sends it.
+        </Text>
+      )}
       <PagedTable
         label="Report"
         query={query}
         columns={totals && [...groupColumns, ...listTotalColumns(totals)]}
         pagination={pagination}
-        getRowKey={getRowIndex}
         getRowLink={getRowLink}
         emptyState={
           <NoResultsState

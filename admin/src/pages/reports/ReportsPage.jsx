@@ -1,15 +1,15 @@
 import dayjs from 'dayjs';
 import FilterBar from '../../components/FilterBar.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
-import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import MissingLabelTable from '../shipments/MissingLabelTable.jsx';
+import ShipmentFilters from '../../components/ShipmentFilters.jsx';
 import {
   CUSTOMER_COLUMN,
   SHIP_DATE_COLUMN,
   STORE_COLUMNS,
-} from '../shipments/resultColumns.jsx';
-import ShipmentFilters from '../shipments/ShipmentFilters.jsx';
-import UrlTabs from '../shipments/UrlTabs.jsx';
+} from '../../components/tableColumns.js';
+import UrlTabs from '../../components/UrlTabs.jsx';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import MissingLabelTable from '../results/MissingLabelTable.jsx';
 import ExportMenu from './ExportMenu.jsx';
 import ReportTable from './ReportTable.jsx';
 
@@ -40,12 +40,13 @@ function getShipmentLink(row) {
   return `/shipments/${row.shipmentId}`;
 }
 
+// The range ends today, because the plans of later days would count as shortages.
 function getDefaultFilters() {
   return {
     view: TOTAL_VIEWS[0].view,
     customerId: '',
     from: dayjs().startOf('month').format('YYYY-MM-DD'),
-    to: dayjs().endOf('month').format('YYYY-MM-DD'),
+    to: dayjs().format('YYYY-MM-DD'),
   };
 }
 

@@ -24,7 +24,7 @@ export const SETUP_STEPS = {
   hasLabelFormat: {
     title: 'Describe its label',
     description:
-      'Scan or paste one label, and select the store code and the case number.',
+      'Scan or paste one label, and select the store code and the case number. No store code in the barcode? Import a shipping plan instead.',
     actionLabel: 'Add label format',
     needsCustomer: true,
     path: '/label-formats/new',

@@ -2,13 +2,13 @@ import { Anchor } from '@mantine/core';
 import { mdiSetCenter } from '@mdi/js';
 import { formatDocumentNumber } from '@tallybay/domain';
 import { Link } from 'react-router';
-import { useListOverlapsQuery } from '../../api/shipmentsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
+import { STORE_COLUMNS } from '../../components/tableColumns.js';
+import TwoLineCell from '../../components/TwoLineCell.jsx';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { LABEL_COLUMN } from '../inspections/scanColumns.jsx';
-import TwoLineCell from '../inspections/TwoLineCell.jsx';
-import { getRowIndex, STORE_COLUMNS } from './resultColumns.jsx';
+import { LABEL_COLUMN } from '../results/scanColumns.jsx';
 
 function renderInspection(inspections, id) {
   const inspection = inspections.find(candidate => candidate.id === id);
@@ -38,8 +38,8 @@ function listColumns(inspections) {
 
 export default function OverlapTable({ shipment }) {
   const { pagination, queryParams } = useUrlFilters({});
-  const query = useListOverlapsQuery({
-    shipmentId: shipment.id,
+  const query = useListRecordsQuery({
+    collection: `shipments/${shipment.id}/overlaps`,
     ...queryParams,
   });
 
@@ -49,7 +49,6 @@ export default function OverlapTable({ shipment }) {
       query={query}
       columns={listColumns(shipment.inspections)}
       pagination={pagination}
-      getRowKey={getRowIndex}
       emptyState={
         <EmptyState
           icon={mdiSetCenter}

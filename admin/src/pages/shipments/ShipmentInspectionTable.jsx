@@ -4,8 +4,8 @@ import { useUrlFilters } from '../../hooks/useUrlFilters.js';
 import {
   INSPECTION_DETAIL_COLUMNS,
   NUMBER_COLUMN,
-} from '../inspections/inspectionColumns.jsx';
-import NoResultsState from './NoResultsState.jsx';
+} from '../results/inspectionColumns.jsx';
+import NoResultsState from '../results/NoResultsState.jsx';
 
 const COLUMNS = [NUMBER_COLUMN, ...INSPECTION_DETAIL_COLUMNS];
 

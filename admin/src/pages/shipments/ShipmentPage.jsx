@@ -1,18 +1,18 @@
 import { formatQuantity } from '@tallybay/domain';
 import { useParams } from 'react-router';
-import { useGetShipmentQuery } from '../../api/shipmentsApi.js';
+import { useGetRecordQuery } from '../../api/collectionsApi.js';
 import PageHeader from '../../components/PageHeader.jsx';
 import QueryResult from '../../components/QueryResult.jsx';
+import UrlTabs from '../../components/UrlTabs.jsx';
 import { formatDate } from '../../utils/formatting.js';
+import MissingLabelTable from '../results/MissingLabelTable.jsx';
+import PlanDifferenceBadges from '../results/PlanDifferenceBadges.jsx';
+import QuantityListButton from '../results/QuantityListButton.jsx';
+import TotalsCard from '../results/TotalsCard.jsx';
 import DifferenceReasons from './DifferenceReasons.jsx';
-import MissingLabelTable from './MissingLabelTable.jsx';
 import OverlapTable from './OverlapTable.jsx';
-import PlanDifferenceBadges from './PlanDifferenceBadges.jsx';
-import QuantityListButton from './QuantityListButton.jsx';
 import ShipmentInspectionTable from './ShipmentInspectionTable.jsx';
 import ShipmentStoreTable from './ShipmentStoreTable.jsx';
-import TotalsCard from './TotalsCard.jsx';
-import UrlTabs from './UrlTabs.jsx';
 
 function listTabs(shipment) {
   const { customerId, shipDate, planKind } = shipment;
@@ -43,7 +43,7 @@ function listTabs(shipment) {
 
 export default function ShipmentPage() {
   const { shipmentId } = useParams();
-  const query = useGetShipmentQuery(shipmentId);
+  const query = useGetRecordQuery({ collection: 'shipments', id: shipmentId });
 
   return (
     <QueryResult query={query}>
@@ -59,7 +59,9 @@ export default function ShipmentPage() {
             backLink={{ to: '/shipments', label: 'Shipments' }}
             badge={<PlanDifferenceBadges totals={shipment} />}
           >
-            <QuantityListButton collection="shipments" id={shipment.id} />
+            {shipment.stores.length > 0 && (
+              <QuantityListButton collection="shipments" id={shipment.id} />
+            )}
           </PageHeader>
           <TotalsCard totals={shipment} />
           <DifferenceReasons inspections={shipment.inspections} />

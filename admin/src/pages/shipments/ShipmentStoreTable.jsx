@@ -2,10 +2,11 @@ import { Checkbox } from '@mantine/core';
 import { mdiStoreOutline } from '@mdi/js';
 import EmptyState from '../../components/EmptyState.jsx';
 import TableCard from '../../components/TableCard.jsx';
+import { STORE_COLUMNS } from '../../components/tableColumns.js';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { listTotalColumns, STORE_COLUMNS } from './resultColumns.jsx';
+import { listTotalColumns } from '../results/resultColumns.jsx';
 
-const DEFAULT_FILTERS = { stores: 'all' };
+const DEFAULT_FILTERS = { stores: '' };
 
 function hasDifference(store) {
   return store.missingCases > 0 || store.extraCases > 0;
@@ -22,16 +23,13 @@ export default function ShipmentStoreTable({ shipment }) {
         <Checkbox
           label="Only stores that are short or over"
           checked={isFiltered}
-          onChange={() =>
-            setFilters({ stores: isFiltered ? 'all' : 'different' })
-          }
+          onChange={() => setFilters({ stores: isFiltered ? '' : 'different' })}
         />
       )}
       <TableCard
         label="Stores"
         columns={[...STORE_COLUMNS, ...listTotalColumns(shipment)]}
         rows={isFiltered ? stores.filter(hasDifference) : stores}
-        getRowKey={store => store.storeId}
         pagination={pagination}
         emptyState={
           <EmptyState

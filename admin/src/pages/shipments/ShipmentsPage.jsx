@@ -1,33 +1,39 @@
 import { mdiTruckOutline } from '@mdi/js';
-import { useListShipmentsQuery } from '../../api/shipmentsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
-import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import NoResultsState from './NoResultsState.jsx';
+import ShipmentFilters from '../../components/ShipmentFilters.jsx';
 import {
   createCountColumn,
   CUSTOMER_COLUMN,
+  SHIP_DATE_COLUMN,
+} from '../../components/tableColumns.js';
+import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import NoResultsState from '../results/NoResultsState.jsx';
+import {
+  CASES_COLUMN,
   OVERLAPS_COLUMN,
   PLAN_COLUMNS,
-  SHIP_DATE_COLUMN,
-} from './resultColumns.jsx';
-import ShipmentFilters from './ShipmentFilters.jsx';
+} from '../results/resultColumns.jsx';
 
 const DEFAULT_FILTERS = { customerId: '', from: '', to: '' };
 const COLUMNS = [
   SHIP_DATE_COLUMN,
   CUSTOMER_COLUMN,
-  createCountColumn('Inspections', 'inspectionCount'),
-  OVERLAPS_COLUMN,
-  createCountColumn('Cases', 'totalCases'),
+  CASES_COLUMN,
   ...PLAN_COLUMNS,
+  OVERLAPS_COLUMN,
+  createCountColumn('Inspections', 'inspectionCount'),
 ];
 
 export default function ShipmentsPage() {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
-  const query = useListShipmentsQuery(queryParams);
+  const query = useListRecordsQuery({
+    collection: 'shipments',
+    ...queryParams,
+  });
 
   return (
     <>

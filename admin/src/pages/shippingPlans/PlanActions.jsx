@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { useUpdateShippingPlanMutation } from '../../api/shippingPlansApi.js';
+import { useSaveRecordMutation } from '../../api/collectionsApi.js';
 import ConfirmationDialog from '../../components/ConfirmationDialog.jsx';
 import DialogButton from '../../components/DialogButton.jsx';
 import PlanImportDialog from './PlanImportDialog.jsx';
@@ -22,7 +22,7 @@ const RESTORATION = {
 };
 
 export default function PlanActions({ plan }) {
-  const [updatePlan] = useUpdateShippingPlanMutation();
+  const [saveRecord] = useSaveRecordMutation();
   const [confirmation, setConfirmation] = useState(null);
   const statusChange = plan.active ? WITHDRAWAL : RESTORATION;
 
@@ -46,7 +46,8 @@ export default function PlanActions({ plan }) {
         <ConfirmationDialog
           {...confirmation}
           onConfirm={() =>
-            updatePlan({
+            saveRecord({
+              collection: 'shipping-plans',
               id: plan.id,
               active: confirmation === RESTORATION,
             }).unwrap()

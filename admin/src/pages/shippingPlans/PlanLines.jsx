@@ -1,5 +1,5 @@
 import { mdiMagnify } from '@mdi/js';
-import { useListPlanLinesQuery } from '../../api/shippingPlansApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
@@ -12,7 +12,10 @@ const DEFAULT_FILTERS = { search: '' };
 export default function PlanLines({ plan }) {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
-  const query = useListPlanLinesQuery({ planId: plan.id, ...queryParams });
+  const query = useListRecordsQuery({
+    collection: `shipping-plans/${plan.id}/lines`,
+    ...queryParams,
+  });
 
   return (
     <>
@@ -29,7 +32,6 @@ export default function PlanLines({ plan }) {
         query={query}
         columns={LINE_COLUMNS_BY_KIND[plan.kind]}
         pagination={pagination}
-        getRowKey={line => line.lineNumber}
         emptyState={
           <EmptyState
             icon={mdiMagnify}

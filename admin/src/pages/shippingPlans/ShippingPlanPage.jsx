@@ -2,7 +2,7 @@ import { Anchor } from '@mantine/core';
 import { formatCount } from '@tallybay/domain';
 import { Link, useParams } from 'react-router';
 import { serializeParams } from '../../api/baseApi.js';
-import { useGetShippingPlanQuery } from '../../api/shippingPlansApi.js';
+import { useGetRecordQuery } from '../../api/collectionsApi.js';
 import MetricsCard from '../../components/MetricsCard.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import QueryResult from '../../components/QueryResult.jsx';
@@ -20,7 +20,7 @@ function getShipmentPath({ customerId, shipDate }) {
 
 export default function ShippingPlanPage() {
   const { planId } = useParams();
-  const query = useGetShippingPlanQuery(planId);
+  const query = useGetRecordQuery({ collection: 'shipping-plans', id: planId });
 
   return (
     <QueryResult query={query}>

@@ -1,42 +1,40 @@
 import { mdiCalendarCheckOutline, mdiFileUploadOutline } from '@mdi/js';
-import { formatCount } from '@tallybay/domain';
-import { useListShippingPlansQuery } from '../../api/shippingPlansApi.js';
-import DateRangeInput from '../../components/DateRangeInput.jsx';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import DialogButton from '../../components/DialogButton.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import FilterBar from '../../components/FilterBar.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
-import RecordSelect from '../../components/RecordSelect.jsx';
+import ShipmentFilters from '../../components/ShipmentFilters.jsx';
+import {
+  createCountColumn,
+  createTimeColumn,
+  CUSTOMER_COLUMN,
+  SHIP_DATE_COLUMN,
+} from '../../components/tableColumns.js';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { formatDate, formatDateTime } from '../../utils/formatting.js';
 import { PLAN_KIND_TITLES } from './planDisplay.js';
 import PlanImportDialog from './PlanImportDialog.jsx';
 import PlanStatusBadge from './PlanStatusBadge.jsx';
 
 const DEFAULT_FILTERS = { customerId: '', from: '', to: '' };
 const COLUMNS = [
-  { title: 'Shipping date', renderCell: plan => formatDate(plan.shipDate) },
-  { title: 'Customer', renderCell: plan => plan.customerName },
+  SHIP_DATE_COLUMN,
+  CUSTOMER_COLUMN,
   { title: 'Kind', renderCell: plan => PLAN_KIND_TITLES[plan.kind] },
-  {
-    title: 'Stores',
-    isNumeric: true,
-    renderCell: plan => formatCount(plan.storeCount),
-  },
-  {
-    title: 'Cases',
-    isNumeric: true,
-    renderCell: plan => formatCount(plan.totalCases),
-  },
-  { title: 'Updated', renderCell: plan => formatDateTime(plan.updatedAt) },
+  createCountColumn('Stores', 'storeCount'),
+  createCountColumn('Cases', 'totalCases'),
+  createTimeColumn('Updated', 'updatedAt'),
   { title: 'Status', renderCell: plan => <PlanStatusBadge plan={plan} /> },
 ];
 
 export default function ShippingPlansPage() {
   const { filters, setFilters, pagination, queryParams } =
     useUrlFilters(DEFAULT_FILTERS);
-  const query = useListShippingPlansQuery(queryParams);
+  const query = useListRecordsQuery({
+    collection: 'shipping-plans',
+    ...queryParams,
+  });
   const isFiltered = Object.values(filters).some(Boolean);
 
   return (
@@ -58,21 +56,7 @@ export default function ShippingPlansPage() {
         </DialogButton>
       </PageHeader>
       <FilterBar>
-        <RecordSelect
-          collection="customers"
-          label="Customer"
-          placeholder="All customers"
-          clearable
-          value={filters.customerId}
-          onChange={customerId => setFilters({ customerId })}
-        />
-        <DateRangeInput
-          label="Shipping date"
-          clearable
-          from={filters.from}
-          to={filters.to}
-          onChange={setFilters}
-        />
+        <ShipmentFilters filters={filters} onChange={setFilters} />
       </FilterBar>
       <PagedTable
         label="Shipping plans"

@@ -1,5 +1,8 @@
-import { formatCount, formatQuantity } from '@tallybay/domain';
-import { STORE_COLUMNS } from '../imports/storeColumns.js';
+import { formatQuantity } from '@tallybay/domain';
+import {
+  createCountColumn,
+  STORE_COLUMNS,
+} from '../../components/tableColumns.js';
 
 export const PLAN_KIND_TITLES = {
   counts: 'Cases per store',
@@ -7,14 +10,7 @@ export const PLAN_KIND_TITLES = {
 };
 
 export const LINE_COLUMNS_BY_KIND = {
-  counts: [
-    ...STORE_COLUMNS,
-    {
-      title: 'Cases',
-      isNumeric: true,
-      renderCell: line => formatCount(line.cases),
-    },
-  ],
+  counts: [...STORE_COLUMNS, createCountColumn('Cases', 'cases')],
   labels: [
     ...STORE_COLUMNS,
     {

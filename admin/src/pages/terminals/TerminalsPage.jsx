@@ -6,6 +6,7 @@ import EmptyState from '../../components/EmptyState.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import RecordTable from '../../components/RecordTable.jsx';
 import StatusBadge from '../../components/StatusBadge.jsx';
+import { createTimeColumn } from '../../components/tableColumns.js';
 import { formatDateTime } from '../../utils/formatting.js';
 import TerminalActions from './TerminalActions.jsx';
 import TerminalDialog from './TerminalDialog.jsx';
@@ -34,12 +35,8 @@ const COLUMNS = [
       </Text>
     ),
   },
-  { title: 'Phone', renderCell: renderBinding },
-  {
-    title: 'Last sync',
-    renderCell: ({ lastSyncAt }) =>
-      lastSyncAt ? formatDateTime(lastSyncAt) : 'Never',
-  },
+  { title: 'Phone', isSingleLine: true, renderCell: renderBinding },
+  createTimeColumn('Last sync', 'lastSyncAt'),
 ];
 
 export default function TerminalsPage() {

@@ -3,9 +3,12 @@ import { formatCount } from '@tallybay/domain';
 import StatusBadge from '../../components/StatusBadge.jsx';
 
 export default function PlanDifferenceBadges({ totals }) {
-  const { plannedCases, missingCases, extraCases } = totals;
+  const { inspectionCount, plannedCases, missingCases, extraCases } = totals;
   if (plannedCases === null) {
     return <StatusBadge color="gray">No plan</StatusBadge>;
+  }
+  if (inspectionCount === 0) {
+    return <StatusBadge color="orange">Not counted yet</StatusBadge>;
   }
   if (missingCases === 0 && extraCases === 0) {
     return <StatusBadge color="green">Complete</StatusBadge>;

@@ -1,9 +1,9 @@
 import { mdiBarcode } from '@mdi/js';
-import { useGetReportQuery } from '../../api/reportsApi.js';
+import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
+import { STORE_COLUMNS } from '../../components/tableColumns.js';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { getRowIndex, STORE_COLUMNS } from './resultColumns.jsx';
 
 const LABEL_COLUMN = { title: 'Label', renderCell: row => row.label };
 
@@ -13,7 +13,8 @@ export default function MissingLabelTable({
   getRowLink,
 }) {
   const { pagination, queryParams } = useUrlFilters({});
-  const query = useGetReportQuery({
+  const query = useListRecordsQuery({
+    collection: 'reports',
     ...filters,
     ...queryParams,
     view: 'missingLabels',
@@ -25,7 +26,6 @@ export default function MissingLabelTable({
       query={query}
       columns={[...shipmentColumns, ...STORE_COLUMNS, LABEL_COLUMN]}
       pagination={pagination}
-      getRowKey={getRowIndex}
       getRowLink={getRowLink}
       emptyState={
         <EmptyState

@@ -1,7 +1,7 @@
 import { Select } from '@mantine/core';
 import { renderQuantityListHtml } from '@tallybay/domain';
 import { useState } from 'react';
-import { useGetQuantityListQuery } from '../../api/shipmentsApi.js';
+import { useGetQuantityListQuery } from '../../api/collectionsApi.js';
 import Dialog from '../../components/Dialog.jsx';
 import DocumentPreview from '../../components/DocumentPreview.jsx';
 import QueryResult from '../../components/QueryResult.jsx';
@@ -27,7 +27,6 @@ export default function QuantityListDialog({ collection, id, onClose }) {
       >
         <Select
           label="Layout"
-          allowDeselect={false}
           data={createOptions(LAYOUT_TITLES)}
           value={layout}
           onChange={setSelectedLayout}

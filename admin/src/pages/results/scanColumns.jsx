@@ -1,5 +1,5 @@
+import TwoLineCell from '../../components/TwoLineCell.jsx';
 import { formatTimestamp } from '../../utils/formatting.js';
-import TwoLineCell from './TwoLineCell.jsx';
 
 export const SCAN_SOURCE_TITLES = {
   camera: 'Camera',
@@ -23,7 +23,7 @@ export const SCAN_STORE_COLUMN = {
 
 export const SCANNED_COLUMN = {
   title: 'Scanned',
-  width: 200,
+  isSingleLine: true,
   renderCell: ({ scannedAt, userName }) => (
     <TwoLineCell detail={userName}>{formatTimestamp(scannedAt)}</TwoLineCell>
   ),

@@ -1,5 +1,5 @@
 import { Stack, Tabs } from '@mantine/core';
-import { useUrlFilters } from '../../hooks/useUrlFilters.js';
+import { useUrlFilters } from '../hooks/useUrlFilters.js';
 
 /** Shows one of `tabs`, each `{ value, title, content }`, and keeps the choice in the URL. */
 export default function UrlTabs({ tabs }) {

@@ -1,8 +1,8 @@
 import { Group } from '@mantine/core';
 import { SCAN_RESULT_TITLES } from '@tallybay/domain';
 import StatusBadge from '../../components/StatusBadge.jsx';
+import TwoLineCell from '../../components/TwoLineCell.jsx';
 import { formatDateTime } from '../../utils/formatting.js';
-import TwoLineCell from './TwoLineCell.jsx';
 
 const COLORS_BY_RESULT = {
   ok: 'green',

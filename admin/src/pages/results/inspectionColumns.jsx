@@ -1,21 +1,19 @@
 import { formatDocumentNumber } from '@tallybay/domain';
-import { formatDateTime } from '../../utils/formatting.js';
-import { createCountColumn } from '../shipments/resultColumns.jsx';
+import { createTimeColumn } from '../../components/tableColumns.js';
 import InspectionStatusBadge from './InspectionStatusBadge.jsx';
+import { CASES_COLUMN } from './resultColumns.jsx';
 
 export const NUMBER_COLUMN = {
   title: 'Number',
+  isSingleLine: true,
   renderCell: inspection => formatDocumentNumber(inspection.id),
 };
 
 export const INSPECTION_DETAIL_COLUMNS = [
   { title: 'Terminal', renderCell: inspection => inspection.terminalName },
   { title: 'User', renderCell: inspection => inspection.userName },
-  {
-    title: 'Received',
-    renderCell: inspection => formatDateTime(inspection.receivedAt),
-  },
-  createCountColumn('Cases', 'totalCases'),
+  createTimeColumn('Received', 'receivedAt'),
+  CASES_COLUMN,
   {
     title: 'Status',
     renderCell: ({ status }) => <InspectionStatusBadge status={status} />,

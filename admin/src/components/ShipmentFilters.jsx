@@ -1,5 +1,5 @@
-import DateRangeInput from '../../components/DateRangeInput.jsx';
-import RecordSelect from '../../components/RecordSelect.jsx';
+import DateRangeInput from './DateRangeInput.jsx';
+import RecordSelect from './RecordSelect.jsx';
 
 export default function ShipmentFilters({ filters, onChange }) {
   return (
