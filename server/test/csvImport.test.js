@@ -25,6 +25,8 @@ const EQUIVALENT_FILES = {
   'a sep= line': `sep=;\n${CSV.replaceAll(',', ';')}`,
   'quotes after spaces': CSV.replace(/(.+),(.+)/g, '"$1", "$2"'),
   'a trailing delimiter': CSV.replaceAll('\n', ',\n'),
+  'a trailing delimiter below the header only': `Store code,Store name,Region\n${BODY.replaceAll('\n', ',East,\n')}`,
+  'general headers': `Store,Code\n${BODY.replace(/(.+),(.+)/g, '$2,$1')}`,
   'UTF-8 and a BOM': `\uFEFF${CSV}`,
   'UTF-16': iconv.encode(CSV, 'utf-16'),
   'Windows-1252': iconv.encode(CSV, 'windows-1252'),
@@ -80,8 +82,9 @@ const INVALID_ROWS = {
   ],
   'an unquoted delimiter': [
     '21,Smith, Jones',
-    /"Jones" is beyond the last column/,
+    /more values than the table has columns; check "Jones"/,
   ],
+  'a footer': ['Printed by,Office', /"Printed by" looks like a note/],
   'a spreadsheet error': ['21,#N/A', /"#N\/A" is a spreadsheet error/],
   'a rounded code': ['4.90123E+12,North', /rounded by a spreadsheet/],
   'a code converted to a date': ['2-Jan,North', /"2-Jan" is a date/],
@@ -113,10 +116,22 @@ test('keeps a store whose name starts with Total', async () => {
   ]);
 });
 
-test('asks for the column when two have the same title', async () => {
-  const { tableError } = await previewStores('Code,Name,Code\n1,North,2');
-  assert.match(tableError, /which column has the store code/);
+test('keeps a store whose code is SUM', async () => {
+  assert.deepEqual(await readStores(`${HEADER}SUM,Summit`), [
+    ['SUM', 'Summit'],
+  ]);
 });
+
+for (const header of [
+  'Code,Name,Code',
+  'ID,Name,Store',
+  'Store code,Store name,Store code',
+]) {
+  test(`asks which of "${header}" is the store code`, async () => {
+    const { tableError } = await previewStores(`${header}\n1,North,2`);
+    assert.match(tableError, /which column has the store code/);
+  });
+}
 
 test('asks for the columns of a file with three columns and no header', async () => {
   const { tableError } = await previewStores('1,0008,North\n2,0012,South');

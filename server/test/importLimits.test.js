@@ -6,9 +6,12 @@ import {
   buildWorkbook,
   readFixture,
 } from './support/importFiles.js';
+import { startMemoryLimitedServer } from './support/memoryLimitedServer.js';
 import { setUpStorePreviews } from './support/storePreviews.js';
 
-const { previewStores, readStores, requestImport } = await setUpStorePreviews();
+const { previewStores, readStores, requestImport } = await setUpStorePreviews(
+  startMemoryLimitedServer,
+);
 
 // The offsets of two fields in a ZIP central directory header.
 const UNCOMPRESSED_SIZE_OFFSET = 24;
@@ -43,6 +46,15 @@ test('refuses 50,001 rows', async () => {
     buildStoreCsv(MAX_IMPORT_ROW_COUNT + 1),
   ).expect(413);
   assert.match(body.message, /more than 50,000 rows/);
+});
+
+test('refuses a workbook of 50,001 rows', async () => {
+  const lines = buildStoreCsv(MAX_IMPORT_ROW_COUNT + 1).split('\n');
+  const workbook = await buildWorkbook({
+    Stores: lines.map(line => line.split(',')),
+  });
+  const { body } = await requestImport(workbook).expect(413);
+  assert.equal(body.code, 'tooManyRows');
 });
 
 test('stops reading 2 million rows before they exhaust the heap limit', async () => {

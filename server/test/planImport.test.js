@@ -84,6 +84,42 @@ test('prefers a cases column to a quantity column', async () => {
   ]);
 });
 
+test('prefers a barcode to a carton number that counts from 1', async () => {
+  assert.deepEqual(await readLines(`Store,Carton No.,Barcode\n8,1,${SSCC}`), [
+    ['0008', 1, SSCC],
+  ]);
+});
+
+test('does not read a row number as a label', async () => {
+  assert.deepEqual(await readLines('Serial No.,Store,Cases\n1,8,1'), [
+    ['0008', 1, null],
+  ]);
+});
+
+test('refuses a file with several shipping dates', async () => {
+  const { tableError } = await previewPlan(
+    'Ship date,Store,Label\n2027-03-10,8,A1\n2027-03-11,8,A2',
+  );
+  assert.match(tableError, /several dates.*"2027-03-10" and "2027-03-11"/);
+});
+
+test('accepts one shipping date with several times', async () => {
+  const lines = await readLines(
+    'Date,Store,Cases\n3/10/2027 9:00,8,1\n3/10/2027 14:30,12,2\nTotal,,3',
+  );
+  assert.equal(lines.length, 2);
+});
+
+test('reads a computed count as the spreadsheet shows it', async () => {
+  const workbook = await buildWorkbook({
+    Plan: [
+      ['Store', 'Cases'],
+      [8, { formula: '50*1.1', result: 50 * 1.1 }],
+    ],
+  });
+  assert.deepEqual(await readLines(workbook), [['0008', 55, null]]);
+});
+
 test('removes the brackets and spaces of a printed SSCC', async () => {
   assert.deepEqual(
     await readLines(`${LABEL_HEADER}8,(00) 0 9521234 000000101 0`),
@@ -117,6 +153,14 @@ test('applies a vertically merged store code to each of its labels', async () =>
   ]);
 });
 
+test('rejects a count that is merged across two stores', async () => {
+  const workbook = await buildWorkbook(
+    { Plan: [['Store', 'Cases'], [8, 36], [12]] },
+    worksheet => worksheet.mergeCells('B2:B3'),
+  );
+  assertRowError(await previewPlan(workbook), 3, /merged with the row above/);
+});
+
 test('skips a store with 0 cases', async () => {
   const { counts } = await previewPlan(`${COUNT_HEADER}8,0\n12,3`);
   assertFields(counts, { added: 1, skipped: 1, error: 0 });
@@ -144,7 +188,7 @@ const INVALID_PLANS = {
     `${COUNT_HEADER}8,1\n12,1.000`,
     /decimals or a thousands separator/,
   ],
-  'a label repeated in another case': [
+  'a label repeated in lower case': [
     `${LABEL_HEADER}8,A1\n12,a1`,
     /label "a1" is repeated.*row 2/,
   ],
@@ -155,6 +199,14 @@ const INVALID_PLANS = {
   'a rounded label': [
     `${LABEL_HEADER}8,A1\n12,9.52123E+16`,
     /"9.52123E\+16" was rounded by a spreadsheet/,
+  ],
+  'an SSCC without its leading zero': [
+    `${LABEL_HEADER}8,${SSCC}\n12,95212340000001027`,
+    /lost its leading zero/,
+  ],
+  'an unquoted thousands separator before an empty column': [
+    'Store,Cases,Note\n8,5,\n12,1,200,',
+    /more values than the table has columns; check "200"/,
   ],
   'a label longer than a serial': [
     `${LABEL_HEADER}8,A1\n12,${'A'.repeat(129)}`,
@@ -198,7 +250,7 @@ test('rejects an SSCC that a workbook stores as a number', async () => {
 
 test('rejects labels that all have only zeros after 15 digits', async () => {
   const { counts } = await previewPlan(
-    `${LABEL_HEADER}8,95212340000001000\n12,95212340000002000`,
+    `${LABEL_HEADER}8,95212340000001000\n12,095212340000002000`,
   );
   assert.equal(counts.error, 2);
 });

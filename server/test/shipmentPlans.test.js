@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { changeRecord } from './support/builders.js';
 import { fetchXlsxRows } from './support/exportFiles.js';
+import { readFixture } from './support/importFiles.js';
 import { importPlan } from './support/imports.js';
 import {
   addSecondTerminal,
@@ -22,10 +22,7 @@ import { startTestApplication } from './support/testApplication.js';
 const application = await startTestApplication();
 after(application.stopApplication);
 
-const LABEL_PLAN = await readFile(
-  new URL('../../test/fixtures/plan-labels.csv', import.meta.url),
-  'utf8',
-);
+const LABEL_PLAN = readFixture('plan-labels.csv').toString();
 const STORE_CODES = ['0008', '0012', '0021'];
 
 async function createPlannedWarehouse(csvText) {
@@ -115,6 +112,16 @@ test('names the missing label in the report and its export', async () => {
     exportedRows.map(row => row.slice(3)),
     expectedRows,
   );
+});
+
+test('matches a planned label with a scan that has no serial', async () => {
+  const warehouse = await createPlannedWarehouse(LABEL_PLAN);
+  const [scan] = buildPlannedScans(warehouse);
+  await sendInspection(warehouse, { scans: [{ ...scan, serial: null }] });
+  assertFields(await fetchShipment(warehouse), {
+    missingCases: 5,
+    extraCases: 0,
+  });
 });
 
 test('does not let an unlisted case replace a missing label', async () => {

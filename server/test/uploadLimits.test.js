@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import {
@@ -8,8 +10,6 @@ import {
   MAX_UPLOAD_BYTES,
 } from '@tallybay/domain';
 import fc from 'fast-check';
-import { startServerProcess } from '../../test/support/serverProcess.mjs';
-import { createTemporaryDatabase } from '../../test/support/temporaryDatabase.mjs';
 import {
   assertFields,
   buildScan,
@@ -20,31 +20,45 @@ import {
   postUpload,
   sendInspection,
 } from './support/inspections.js';
+import { WAIT_TIMEOUT_MS } from './support/locks.js';
+import { startMemoryLimitedServer } from './support/memoryLimitedServer.js';
 
-const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-// Exceeding the heap limit ends the process, which fails the test.
-const server = await startServerProcess({
-  databaseUrl,
-  environment: { NODE_OPTIONS: '--max-old-space-size=192' },
-});
-after(async () => {
-  await server.stopServer();
-  await dropDatabase();
-});
+const server = await startMemoryLimitedServer();
+after(server.stopApplication);
 
 const warehouse = await createWarehouse(server);
 const [store] = warehouse.stores;
 
-function postBytes(body, headers = {}) {
-  return fetch(`${server.serverUrl}/inspections`, {
+const UPLOAD_URL = `${server.serverUrl}/inspections`;
+const UPLOAD_HEADERS = {
+  Authorization: `Bearer ${warehouse.token}`,
+  'Content-Type': 'application/json',
+};
+
+function postBytes(body, headers) {
+  return fetch(UPLOAD_URL, {
     method: 'POST',
-    headers: {
-      Authorization: `Bearer ${warehouse.token}`,
-      'Content-Type': 'application/json',
-      ...headers,
-    },
+    headers: { ...UPLOAD_HEADERS, ...headers },
     body,
   });
+}
+
+/** Sends all of an upload but its last byte, like a terminal that has lost its signal. */
+async function startStalledUpload(testContext, headers) {
+  const body = JSON.stringify(
+    buildUpload(warehouse, { shipDate: '2027-03-11' }),
+  );
+  const request = http.request(UPLOAD_URL, {
+    method: 'POST',
+    headers: { ...UPLOAD_HEADERS, 'Content-Length': body.length, ...headers },
+  });
+  const responsePromise = once(request, 'response');
+  testContext.after(() => {
+    request.end(body.at(-1));
+    return responsePromise;
+  });
+  await new Promise(resolve => request.write(body.slice(0, -1), resolve));
+  return { responsePromise };
 }
 
 async function assertTooLarge(response, expectedMessage) {
@@ -123,4 +137,21 @@ test('refuses a compressed body that expands past 16 MB', async () => {
   const body = gzipSync(Buffer.alloc(4 * MAX_UPLOAD_BYTES, ' '));
   const response = await postBytes(body, { 'Content-Encoding': 'gzip' });
   await assertTooLarge(response, /maximum of 16777216 bytes/);
+});
+
+test('refuses an unknown token without waiting for the body', async testContext => {
+  const { responsePromise } = await startStalledUpload(testContext, {
+    Authorization: 'Bearer unknown',
+  });
+  const [response] = await responsePromise;
+  assert.equal(response.statusCode, 401);
+});
+
+test('stores an upload while 20 others are stalled', async testContext => {
+  for (let index = 0; index < 20; index += 1) {
+    await startStalledUpload(testContext);
+  }
+  await postUpload(warehouse, buildUpload(warehouse))
+    .timeout(WAIT_TIMEOUT_MS)
+    .expect(200);
 });

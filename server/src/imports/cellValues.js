@@ -18,6 +18,8 @@ const ZERO_FRACTION = /^(\d+)[.,]00?$/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,' ]\d{3})+$/;
 const DATE =
   /^(\d{4}([-/])\d\d?\2\d\d?|\d\d?\/\d\d?\/\d{4}|\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)|\d+月\d+日)$/;
+// Words with no digit, as in `Printed by` or `Note:`.
+const FOOTER_TEXT = /^(?!.*\p{N}).*[\s:：]/u;
 const CASE_UNIT = / ?(cases?|cartons?|ctns?|cs|box|boxes|ケース|箱|個口)$/i;
 const DECIMAL_NUMBER = /^\+?\d+(\.\d+)?(E[+-]?\d+)?$/i;
 // ERP exports write 36 as `36.000` or `36,000`, and `1.250` can be a fraction.
@@ -28,7 +30,7 @@ const PRINTED_SSCC = /^(\(00\)[\d() ]+|(\d ?){18}|00 ?(\d ?){18})$/;
 /** A fault of one row. Admins read `message`. */
 export class RowError extends Error {}
 
-function createValueError(title, text, problem) {
+export function createValueError(title, text, problem) {
   return new RowError(`The ${title} "${createExcerpt(text)}" ${problem}`);
 }
 
@@ -73,6 +75,10 @@ function parseIdentifier(title, text, maxLength) {
 }
 
 export function parseStoreCode(text) {
+  if (FOOTER_TEXT.test(text)) {
+    const problem = 'looks like a note. Delete the row, or correct the code.';
+    throw createValueError('store code', text, problem);
+  }
   return parseIdentifier('store code', text, MAX_CODE_LENGTH);
 }
 

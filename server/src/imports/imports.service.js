@@ -82,10 +82,8 @@ export class ImportsService {
     });
   }
 
-  async importPlan(
-    { orgId, customerId, bytes },
-    { dryRun, shipDate, ...options },
-  ) {
+  async importPlan({ orgId, customerId, bytes }, { dryRun, ...options }) {
+    const { shipDate } = options;
     await requireCustomer(this.pool, orgId, customerId);
     const table = await this.tableReader.readTable(bytes, PLAN_FIELDS, options);
     return runImport(this.pool, orgId, {

@@ -1,24 +1,12 @@
 import { getLabelKey, normalizeStoreCode, formatCount } from '@tallybay/domain';
 import {
-  createRoundedError,
   parseCaseCount,
   parsePlannedLabel,
   parseStoreCode,
   RowError,
 } from './cellValues.js';
+import { createLabelDamageCheck } from './damagedLabels.js';
 import { compareRecords, createUniquenessCheck } from './importWorkflow.js';
-
-const ZEROS_AFTER_15_DIGITS = /^[1-9]\d{14}0{2,}$/;
-
-// A spreadsheet that shows a long number in full ends it with zeros. One real
-// label can end that way too, but not every label of a file.
-function hasOnlyRoundedLabels(records) {
-  const labels = records.flatMap(({ values }) => values?.label ?? []);
-  return (
-    labels.length > 1 &&
-    labels.every(label => ZEROS_AFTER_15_DIGITS.test(label))
-  );
-}
 
 function requireActiveStore(storesByCodeKey, storeCode) {
   const store = storesByCodeKey.get(normalizeStoreCode(storeCode));
@@ -92,13 +80,11 @@ function indexLines(lines, storesByCodeKey) {
 export function comparePlanLines(records, storesByCodeKey, currentLines) {
   const unmatchedLines = indexLines(currentLines, storesByCodeKey);
   const checkUnique = createUniquenessCheck();
-  const isRounded = hasOnlyRoundedLabels(records);
+  const checkLabel = createLabelDamageCheck(records);
 
   const fileRows = compareRecords(records, (values, rowNumber) => {
-    if (isRounded) {
-      throw createRoundedError('label', values.label);
-    }
     const line = parseLine(values, storesByCodeKey);
+    checkLabel(line.label);
     const key = getLineKey(line);
     const title = line.label === null ? 'store code' : 'label';
     checkUnique({ key, title, text: line.label ?? line.storeCode, rowNumber });

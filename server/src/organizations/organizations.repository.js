@@ -38,9 +38,6 @@ export function readSetupChecklist(database, orgId) {
        EXISTS (SELECT FROM stores WHERE org_id = $1 AND active) AS "hasStore",
        EXISTS (SELECT FROM customer_label_formats WHERE org_id = $1) AS "hasLabelFormat",
        EXISTS (SELECT FROM terminals WHERE org_id = $1 AND active) AS "hasTerminal",
-       EXISTS (
-         SELECT FROM terminals WHERE org_id = $1 AND active AND bound_at IS NOT NULL
-       ) AS "hasBoundTerminal",
        EXISTS (SELECT FROM users WHERE org_id = $1 AND active) AS "hasUser",
        EXISTS (SELECT FROM inspections WHERE org_id = $1) AS "hasInspection"`,
     [orgId],

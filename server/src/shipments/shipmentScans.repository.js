@@ -12,9 +12,9 @@ const MERGED_SCANS = `
   SELECT *, first_inspection_id <> inspection_id AS is_overlap
   FROM (
     SELECT *, ($2::uuid[])[least(
-      min(inspection_number) OVER (PARTITION BY raw_key),
       min(inspection_number) FILTER (WHERE serial_key <> '')
-        OVER (PARTITION BY store_id, serial_key)
+        OVER (PARTITION BY store_id, serial_key),
+      min(inspection_number) OVER (PARTITION BY raw_key)
     )] AS first_inspection_id
     FROM (${COUNTED_SCANS}) counted_scan
   ) compared_scan`;

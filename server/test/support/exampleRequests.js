@@ -1,7 +1,6 @@
 // One valid request for every route, against one record of every kind.
 import assert from 'node:assert/strict';
-import { loadBillingConfig } from '../../src/billing/billingConfig.js';
-import { issueInvoices } from '../../src/billing/invoicing.js';
+import { issueTestInvoices, sendInspectionAt } from './billing.js';
 import {
   buildLabelFormat,
   changeRecord,
@@ -23,12 +22,6 @@ import { formatRoutePath } from './routes.js';
 
 const PLAN_CSV = 'Store code,Label\n0012,HD0012000001\n0021,HD0021000001\n';
 const INVOICE_MONTH = '2020-01';
-const BILLING_CONFIG = loadBillingConfig({
-  BILLING_TERMINAL_PRICE: '10',
-  BILLING_CURRENCY: 'USD',
-  BILLING_ISSUER: 'Tallybay',
-  BILLING_BANK_DETAILS: 'Account 1',
-});
 // Routes ignore the query parameters that they don't declare.
 const EXAMPLE_QUERY = {
   from: SHIP_DATE,
@@ -36,14 +29,6 @@ const EXAMPLE_QUERY = {
   shipDate: SHIP_DATE,
   format: 'csv',
 };
-
-async function createInvoice({ pool }, organization) {
-  await pool.query(
-    'UPDATE upload_receipts SET received_at = $2 WHERE org_id = $1',
-    [organization.id, `${INVOICE_MONTH}-15`],
-  );
-  await issueInvoices(pool, BILLING_CONFIG, INVOICE_MONTH);
-}
 
 /** Every such warehouse has the same store codes, labels and shipping date. */
 export async function createPopulatedWarehouse(application) {
@@ -54,8 +39,8 @@ export async function createPopulatedWarehouse(application) {
     documentSettingId,
   });
   await importPlan(organization, customer, SHIP_DATE, PLAN_CSV);
-  await sendInspection(warehouse);
-  await createInvoice(application, organization);
+  await sendInspectionAt(application.pool, warehouse, `${INVOICE_MONTH}-15`);
+  await issueTestInvoices(application.pool, INVOICE_MONTH);
   // This one overlaps the first, and is the current month's usage.
   await sendInspection(warehouse);
   await organization.adminClient

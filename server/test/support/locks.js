@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 10;
-const WAIT_TIMEOUT_MS = 60000;
+export const WAIT_TIMEOUT_MS = 60000;
 
 /**
  * Runs `sql` in a transaction that stays open, so that requests which need its

@@ -5,8 +5,10 @@ import { importStores, listRowValues, requestStoreImport } from './imports.js';
 import { startTestApplication } from './testApplication.js';
 
 /** Starts a server with one customer, for a test file that saves no store. */
-export async function setUpStorePreviews() {
-  const application = await startTestApplication();
+export async function setUpStorePreviews(
+  startApplication = startTestApplication,
+) {
+  const application = await startApplication();
   after(application.stopApplication);
   const organization = await createOrganization(application);
   const customer = await createCustomer(organization);

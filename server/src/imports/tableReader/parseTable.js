@@ -1,4 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '@tallybay/domain';
+import { SHIP_DATE_TITLE_PATTERN } from '../tableFields.js';
+import { listColumnsWithTitle } from './columnMatching.js';
 import { readCsv } from './csvReader.js';
 import { createTooManyRowsError, FileError } from './fileErrors.js';
 import { detectLayout, HEADER_SEARCH_ROW_COUNT } from './layoutDetection.js';
@@ -7,6 +9,7 @@ import { countFilledCells, createExcerpt, createRowExcerpt } from './rows.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const NON_ASCII_CHARACTER = /\P{ASCII}/u;
+const TIME_OF_DAY = /[ T]\d\d?:\d\d.*/;
 const ENCODING_SAMPLE_CELL_COUNT = 3;
 
 async function readSheets(buffer, encoding) {
@@ -59,6 +62,27 @@ function findRowCountError(records) {
   return rowCount === 0 ? 'The file has no rows below its header.' : null;
 }
 
+// A week's export would otherwise become one day's plan.
+function findShipDateError({ headerRow, bodyRows }, records, { shipDate }) {
+  if (!shipDate || !headerRow) {
+    return null;
+  }
+  const [number] = listColumnsWithTitle(headerRow, SHIP_DATE_TITLE_PATTERN);
+  const rowNumbers = new Set(
+    records.filter(({ values }) => values).map(({ rowNumber }) => rowNumber),
+  );
+  const [firstDate, secondDate] = new Set(
+    bodyRows
+      .filter(({ rowNumber }) => number && rowNumbers.has(rowNumber))
+      .map(({ cells }) => createExcerpt(cells[number - 1] ?? ''))
+      .map(text => text.replace(TIME_OF_DAY, ''))
+      .filter(Boolean),
+  );
+  return secondDate
+    ? `The file has several dates, such as "${firstDate}" and "${secondDate}", and a plan is for one shipping date. Delete the rows of other dates, or the date column if it is not the shipping date.`
+    : null;
+}
+
 function parseSheet({ name, rows }, fields, { encoding, ...options }) {
   const layout = detectLayout(rows, fields, options);
   const records = layout.tableError
@@ -76,7 +100,10 @@ function parseSheet({ name, rows }, fields, { encoding, ...options }) {
       columns: listColumns(layout),
       columnNumbers: layout.columnNumbers,
     },
-    tableError: layout.tableError ?? findRowCountError(records),
+    tableError:
+      layout.tableError ??
+      findRowCountError(records) ??
+      findShipDateError(layout, records, options),
     records,
   };
 }

@@ -1,7 +1,7 @@
-import { createExcerpt, createRowExcerpt } from './rows.js';
+import { countFilledCells, createExcerpt, createRowExcerpt } from './rows.js';
 
 const TOTAL_TITLE =
-  /^((grand |sub-? ?)?totals?|sum|summe|gesamt|(総合?|合|小)?\s*計)($|[\s:：(（])/i;
+  /^((grand |sub-? ?)?totals?|count|summe|gesamt|件数|(総合?|合|小)?\s*計)($|[\s:：(（])/i;
 
 function findSkipReason({ cells }, values, { headerRow, columnNumbers }) {
   const isTotal = values.storeCode
@@ -19,14 +19,45 @@ function findSkipReason({ cells }, values, { headerRow, columnNumbers }) {
     : 'Nothing in the chosen columns.';
 }
 
-function findRowError({ cells, isHidden }, columnCount) {
-  if (isHidden) {
-    return 'The row is hidden or filtered out. Show it to import it, or delete it.';
-  }
-  const extraCell = cells.slice(columnCount).find(Boolean);
-  return extraCell
-    ? `"${createExcerpt(extraCell)}" is beyond the last column. Put quotation marks around a value that contains the separator.`
-    : null;
+// Some exports end each row, but not the header, with a delimiter.
+function countColumns({ headerRow, bodyRows }) {
+  const shortestRowLength = bodyRows
+    .filter(row => countFilledCells(row) > 1)
+    .reduce((length, { cells }) => Math.min(length, cells.length), Infinity);
+  const columnCount = headerRow?.cells.length ?? shortestRowLength;
+  return {
+    columnCount,
+    maxRowLength: Math.max(columnCount, shortestRowLength),
+  };
+}
+
+// An unquoted delimiter, as in `8,1,200`, moves the rest of its row to the right.
+function createCsvRowCheck(layout) {
+  const { columnCount, maxRowLength } = countColumns(layout);
+  const lastUsedNumber = Math.max(...Object.values(layout.columnNumbers));
+  return ({ cells }) => {
+    const extraCell = cells
+      .slice(cells.length > maxRowLength ? lastUsedNumber : columnCount)
+      .find(Boolean);
+    return extraCell
+      ? `The row has more values than the table has columns; check "${createExcerpt(extraCell)}". Put quotation marks around a value that contains the separator.`
+      : null;
+  };
+}
+
+// Rows can share a store code, but a shared number of cases would count twice.
+function createWorksheetRowCheck({ columnNumbers }) {
+  const unsharedNumbers = Object.values(columnNumbers).filter(
+    number => number !== columnNumbers.storeCode,
+  );
+  return ({ isHidden, mergedColumnNumbers }) => {
+    if (isHidden) {
+      return 'The row is hidden or filtered out. Show it to import it, or delete it.';
+    }
+    return mergedColumnNumbers.some(number => unsharedNumbers.includes(number))
+      ? 'A cell is merged with the row above. Give each row its own value.'
+      : null;
+  };
 }
 
 /**
@@ -35,14 +66,13 @@ function findRowError({ cells, isHidden }, columnCount) {
  * message }` where `status` is `'skipped'` or `'error'`.
  */
 export function extractRecords(rows, layout, { isDelimited }) {
-  const { headerRowNumber, headerRow, bodyRows, columnNumbers } = layout;
+  const { headerRowNumber, headerRow, columnNumbers } = layout;
   const usedColumns = Object.entries(columnNumbers).filter(
     ([, number]) => number,
   );
-  // In a CSV file, a longer row has an unquoted delimiter, as in `8,1,200`.
-  const firstRow = headerRow ?? bodyRows.find(row => row.cells.length > 1);
-  const columnCount =
-    isDelimited && firstRow ? firstRow.cells.length : Infinity;
+  const findRowError = isDelimited
+    ? createCsvRowCheck(layout)
+    : createWorksheetRowCheck(layout);
 
   function createRecord(row) {
     const { rowNumber, cells } = row;
@@ -53,7 +83,7 @@ export function extractRecords(rows, layout, { isDelimited }) {
       rowNumber < headerRowNumber
         ? 'Above the header.'
         : findSkipReason(row, values, layout);
-    const message = skipReason ?? findRowError(row, columnCount);
+    const message = skipReason ?? findRowError(row);
     const status = skipReason ? 'skipped' : 'error';
     return message
       ? { rowNumber, status, excerpt: createRowExcerpt(row), message }

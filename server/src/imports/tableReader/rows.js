@@ -43,3 +43,11 @@ export function createRowExcerpt({ cells }) {
 export function countFilledCells({ cells }) {
   return cells.filter(Boolean).length;
 }
+
+/** Returns a header in the form that the patterns of tableFields.js match. */
+export function normalizeTitle(title) {
+  return title
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}#]/gu, '');
+}

@@ -11,8 +11,8 @@ import {
 import { createRow, MAX_COLUMN_COUNT } from './rows.js';
 
 const MAX_EXPANDED_MEGABYTES = 50;
-// A spreadsheet keeps 15 significant digits of a number.
-const MIN_ROUNDED_NUMBER = 1e15;
+// The precision with which a spreadsheet stores and shows a number.
+const SIGNIFICANT_DIGIT_COUNT = 15;
 // These hold no cell text. exceljs expands a validation into one object per
 // cell, and fails on some drawings and tables.
 const IGNORED_NODES = [
@@ -56,14 +56,14 @@ async function loadWorkbook(buffer) {
 // A format such as 0000 or "S"000 is part of a code. Formats that round, group
 // or scale the number would change its value, so they are not applied.
 function formatNumberCell(number, numberFormat = 'General') {
-  if (Math.abs(number) >= MIN_ROUNDED_NUMBER) {
+  if (Math.abs(number) >= 10 ** SIGNIFICANT_DIGIT_COUNT) {
     return format('0.#####E+00', number);
   }
   const { type, maxDecimals, scale } = getFormatInfo(numberFormat);
   const isCodeFormat = type === 'number' && maxDecimals === 0 && scale === 1;
   return isCodeFormat && Number.isInteger(number) && number >= 0
     ? format(numberFormat, number)
-    : String(number);
+    : String(Number(number.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
 }
 
 function formatCellValue(value, numberFormat) {
@@ -96,12 +96,15 @@ function readWorksheet(worksheet) {
   const rows = [];
   worksheet.eachRow((worksheetRow, rowNumber) => {
     const cellCount = Math.min(worksheetRow.cellCount, MAX_COLUMN_COUNT);
-    const texts = Array.from({ length: cellCount }, (_, index) =>
-      getCellText(worksheetRow.findCell(index + 1)),
+    const cells = Array.from({ length: cellCount }, (_, index) =>
+      worksheetRow.findCell(index + 1),
     );
-    const row = createRow(rowNumber, texts);
+    const row = createRow(rowNumber, cells.map(getCellText));
     if (row) {
-      rows.push({ ...row, isHidden: worksheetRow.hidden });
+      const mergedColumnNumbers = cells
+        .filter(cell => cell && cell.master.row !== rowNumber)
+        .map(cell => cell.col);
+      rows.push({ ...row, isHidden: worksheetRow.hidden, mergedColumnNumbers });
     }
   });
   return { name: worksheet.name, rows };
