@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../theme/palette';
 import { CONTROL_HEIGHT, spacing } from '../theme/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
 import { getInitials } from '../utils/getInitials';
 import AppText from './AppText';
+import CompactText from './CompactText';
 import Logo from './Logo';
 
 const AVATAR_SIZE = 34;
@@ -24,15 +24,14 @@ export default function BrandRow({ terminalName, userName }) {
         accessibilityLabel={`${userName} on ${terminalName}`}
         style={styles.identity}
       >
-        <AppText
+        <CompactText
           variant="secondary"
           color={palette.inverseText}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           numberOfLines={1}
           style={styles.terminalName}
         >
           {terminalName}
-        </AppText>
+        </CompactText>
         <View style={styles.avatar}>
           <AppText
             variant="secondaryBold"

@@ -1,6 +1,7 @@
 import { palette } from '../theme/palette';
 import AppText from './AppText';
 import Dialog from './Dialog';
+import ErrorMessage from './ErrorMessage';
 import PillButton from './PillButton';
 
 export default function ConfirmationDialog({
@@ -8,6 +9,7 @@ export default function ConfirmationDialog({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  errorMessage,
   isDestructive = false,
   isBusy = false,
   isConfirmDisabled = false,
@@ -15,7 +17,6 @@ export default function ConfirmationDialog({
   onCancel,
   children,
 }) {
-  // On Android, the Enter key of a keyboard wedge presses the focused button.
   const actions = (
     <>
       <PillButton
@@ -23,13 +24,11 @@ export default function ConfirmationDialog({
         variant={isDestructive ? 'danger' : 'primary'}
         isBusy={isBusy}
         disabled={isConfirmDisabled}
-        focusable={false}
         onPress={() => onConfirm()}
       />
       <PillButton
         label={cancelLabel}
         variant="outlined"
-        focusable={false}
         onPress={() => onCancel()}
       />
     </>
@@ -38,6 +37,7 @@ export default function ConfirmationDialog({
     <Dialog title={title} actions={actions} onDismiss={() => onCancel()}>
       {message && <AppText color={palette.secondaryText}>{message}</AppText>}
       {children}
+      <ErrorMessage message={errorMessage} />
     </Dialog>
   );
 }

@@ -29,6 +29,7 @@ export default function Dropdown({
   items,
   value,
   placeholder,
+  isInvalid = false,
   isSearchable = false,
   onChange,
   onOpenChange,
@@ -66,6 +67,7 @@ export default function Dropdown({
         accessibilityLabel: label,
         'aria-valuetext': selectedItem?.label ?? placeholder,
         activeOpacity: surfaces.pressed.opacity,
+        focusable: false,
       }}
       labelProps={{ maxFontSizeMultiplier: FONT_SCALE_LIMIT, numberOfLines: 2 }}
       searchTextInputProps={{
@@ -84,7 +86,7 @@ export default function Dropdown({
       ArrowDownIconComponent={renderArrow}
       ArrowUpIconComponent={renderArrow}
       CloseIconComponent={renderCloseLabel}
-      style={surfaces.input}
+      style={[surfaces.input, isInvalid && surfaces.invalidInput]}
       containerStyle={[styles.container, style]}
       arrowIconContainerStyle={styles.arrow}
       labelStyle={textVariants.body}
@@ -105,9 +107,9 @@ const styles = StyleSheet.create({
   arrow: { marginLeft: 0 },
   placeholder: { color: palette.slate },
   modal: { backgroundColor: palette.navy, flex: 1 },
-  header: { borderBottomWidth: 0, paddingLeft: spacing.lg },
-  title: { color: palette.inverseText },
-  search: { minHeight: TOUCH_TARGET_SIZE, minWidth: 0 },
+  header: { borderBottomWidth: 0, padding: spacing.sm },
+  title: { color: palette.inverseText, marginLeft: spacing.sm },
+  search: { marginLeft: spacing.sm, minHeight: TOUCH_TARGET_SIZE, minWidth: 0 },
   closeButton: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,

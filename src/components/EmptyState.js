@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: BADGE_SIZE,
   },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'center', maxWidth: 270, textAlign: 'center' },
 });

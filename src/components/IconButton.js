@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { palette } from '../theme/palette';
-import { TOUCH_TARGET_SIZE } from '../theme/spacing';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -23,10 +22,5 @@ export default function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    height: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    width: TOUCH_TARGET_SIZE,
-  },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

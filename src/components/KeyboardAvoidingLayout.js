@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-/** Must start at the top of the window, from which the keyboard is measured. */
+/** Its parent must start at the top of the window, from which the keyboard is measured. */
 export default function KeyboardAvoidingLayout({ children }) {
   // An edge-to-edge Android window doesn't resize, so it needs padding as iOS does.
   return (

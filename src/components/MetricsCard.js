@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { palette, tones } from '../theme/palette';
 import { spacing } from '../theme/spacing';
 import { surfaces } from '../theme/surfaces';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
 import AppText from './AppText';
+import CompactText from './CompactText';
 
 export default function MetricsCard({ metrics }) {
   return (
@@ -23,13 +23,9 @@ export default function MetricsCard({ metrics }) {
           >
             {value}
           </AppText>
-          <AppText
-            variant="secondary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.label}
-          >
+          <CompactText variant="secondary" style={styles.label}>
             {label}
-          </AppText>
+          </CompactText>
         </View>
       ))}
     </View>

@@ -1,10 +1,16 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { palette } from '../theme/palette';
 import { CONTROL_HEIGHT, radii, spacing } from '../theme/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+// In a narrower window, two buttons fit on one line only with a smaller label.
+const FULL_LABEL_MIN_WINDOW_WIDTH = 360;
 
 export default function PillButton({
   label,
@@ -15,6 +21,7 @@ export default function PillButton({
   style,
   ...pressableProps
 }) {
+  const isNarrow = useWindowDimensions().width < FULL_LABEL_MIN_WINDOW_WIDTH;
   const color = variant === 'outlined' ? palette.navy : palette.inverseText;
   return (
     <Touchable
@@ -26,14 +33,13 @@ export default function PillButton({
     >
       {isBusy && <ActivityIndicator color={color} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={color} />}
-      <AppText
+      <CompactText
         variant="title"
         color={color}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
-      </AppText>
+      </CompactText>
     </Touchable>
   );
 }
@@ -47,7 +53,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'center',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   primary: { backgroundColor: palette.navy, borderColor: palette.navy },
@@ -55,4 +61,5 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: palette.danger, borderColor: palette.danger },
   busy: { opacity: 0.85 },
   label: { flexShrink: 1, textAlign: 'center' },
+  narrowLabel: { fontSize: 15 },
 });

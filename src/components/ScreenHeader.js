@@ -1,30 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../theme/palette';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
-import AppText from './AppText';
 import BrandRow from './BrandRow';
+import CompactText from './CompactText';
 import IconButton from './IconButton';
 import StatusBarBackground from './StatusBarBackground';
 
-export default function ScreenHeader({ identity, title, onBack, children }) {
+export default function ScreenHeader({
+  terminalName,
+  userName,
+  title,
+  onBack,
+  children,
+}) {
   return (
     <View style={styles.header}>
       <StatusBarBackground />
-      <BrandRow {...identity} />
+      <BrandRow terminalName={terminalName} userName={userName} />
       <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
         {onBack && (
           <IconButton icon="arrow-left" label="Back" onPress={() => onBack()} />
         )}
-        <AppText
+        <CompactText
           variant="title"
           color={palette.inverseText}
           accessibilityRole="header"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.title}
         >
           {title}
-        </AppText>
+        </CompactText>
         <View>{children}</View>
       </View>
     </View>

@@ -1,17 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../theme/palette';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/spacing';
+import { radii, spacing } from '../theme/spacing';
 import { surfaces } from '../theme/surfaces';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import Touchable from './Touchable';
 
-export default function SegmentedControl({
-  options,
-  value,
-  disabled,
-  onChange,
-}) {
+export default function SegmentedControl({ options, value, onChange }) {
   return (
     <View
       accessibilityRole="radiogroup"
@@ -24,18 +18,16 @@ export default function SegmentedControl({
             key={option.value}
             accessibilityRole="radio"
             aria-checked={isSelected}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText
+            <CompactText
               variant="bodyBold"
               color={isSelected ? palette.inverseText : palette.text}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={styles.label}
             >
               {option.label}
-            </AppText>
+            </CompactText>
           </Touchable>
         );
       })}
@@ -50,9 +42,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: '44%',
     padding: spacing.xs,
   },
   selectedSegment: { backgroundColor: palette.navy },

@@ -4,5 +4,10 @@ import { palette } from '../theme/palette';
 
 export default function StatusBarBackground() {
   const insets = useSafeAreaInsets();
-  return <View style={{ backgroundColor: palette.navy, height: insets.top }} />;
+  return (
+    <View
+      style={{ backgroundColor: palette.navy, height: insets.top }}
+      testID="status-bar-background"
+    />
+  );
 }

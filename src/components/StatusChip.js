@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { tones } from '../theme/palette';
 import { radii, spacing } from '../theme/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import Icon from './Icon';
 
 export default function StatusChip({ label, tone, icon }) {
@@ -10,15 +9,14 @@ export default function StatusChip({ label, tone, icon }) {
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText
+      <CompactText
         variant="secondaryBold"
         color={foreground}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         numberOfLines={1}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </CompactText>
     </View>
   );
 }

@@ -25,7 +25,7 @@ export default function TextField({
           surfaces.input,
           readOnly && styles.readOnly,
           isFocused && styles.focused,
-          errorMessage && styles.invalid,
+          errorMessage && surfaces.invalidInput,
         ]}
       >
         {icon && <Icon name={icon} size={22} />}
@@ -53,7 +53,6 @@ export default function TextField({
 const styles = StyleSheet.create({
   readOnly: { backgroundColor: palette.muted },
   focused: { borderColor: palette.navy },
-  invalid: { borderColor: palette.danger },
   input: {
     alignSelf: 'stretch',
     flex: 1,

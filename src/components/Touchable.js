@@ -1,4 +1,5 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { TOUCH_TARGET_SIZE } from '../theme/spacing';
 import { surfaces } from '../theme/surfaces';
 
 export default function Touchable({ disabled, style, ...pressableProps }) {
@@ -6,7 +7,10 @@ export default function Touchable({ disabled, style, ...pressableProps }) {
     <Pressable
       accessibilityRole="button"
       disabled={disabled}
+      // On Android, the Enter key of a keyboard wedge presses a focusable view.
+      focusable={false}
       style={({ pressed }) => [
+        styles.target,
         pressed && surfaces.pressed,
         disabled && surfaces.disabled,
         style,
@@ -15,3 +19,7 @@ export default function Touchable({ disabled, style, ...pressableProps }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE },
+});

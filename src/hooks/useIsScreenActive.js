@@ -1,9 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsAppActive } from './useIsAppActive';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
-/** Returns true while this screen is on top and the app is in the foreground. */
+// AppState.currentState can be null or 'unknown' during launch.
+const INACTIVE_STATES = ['background', 'inactive'];
+
+/** Returns false behind another screen or a system dialog, and in the background. */
 export function useIsScreenActive() {
   const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  return isFocused && isAppActive;
+  const [appState, setAppState] = useState(() => AppState.currentState);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+
+  return isFocused && !INACTIVE_STATES.includes(appState);
 }

@@ -7,13 +7,20 @@ const FINAL_RESULTS = ['ok', 'duplicate'];
 
 /**
  * Holds the keypad's state on Scan. `onSubmit(text)` returns the result of
- * recordScan. Back hides the keypad and keeps its text.
+ * recordScan. Back hides the keypad and keeps its text. `isAwaitingEntry` is true
+ * while `banner` is still the result of a read that preceded the keypad.
  */
-export function useManualEntry({ onSubmit }) {
+export function useManualEntry({ banner, onSubmit }) {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
+  const [bannerAtOpen, setBannerAtOpen] = useState(null);
 
   usePreventRemove(isOpen, () => setIsOpen(false));
+
+  function openKeypad() {
+    setIsOpen(true);
+    setBannerAtOpen(banner);
+  }
 
   function resetEntry() {
     setIsOpen(false);
@@ -29,5 +36,13 @@ export function useManualEntry({ onSubmit }) {
     }
   }
 
-  return { isOpen, text, setIsOpen, setText, resetEntry, submitEntry };
+  return {
+    isOpen,
+    isAwaitingEntry: isOpen && banner === bannerAtOpen,
+    text,
+    openKeypad,
+    setText,
+    resetEntry,
+    submitEntry,
+  };
 }

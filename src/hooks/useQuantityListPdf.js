@@ -4,7 +4,7 @@ import { createQuantityListPdf } from '../store';
 import { useDeferredScreenRemoval } from './useDeferredScreenRemoval';
 
 const PREVIEW_FAILURE = {
-  message: "The preview can't be shown. You can still print or share the PDF.",
+  message: 'The preview can’t be shown. You can still print or share the PDF.',
 };
 
 /**

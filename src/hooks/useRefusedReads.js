@@ -6,8 +6,8 @@ import { useKeyboardWedge } from './useKeyboardWedge';
 
 /**
  * Answers a scanner read on a screen other than Scan with the error tone.
- * Otherwise the case is missed silently, and on Android the read's Enter presses
- * a button. Returns the props of a KeyboardWedgeInput.
+ * Otherwise the scanner's own beep suggests that the case was counted. Returns
+ * the props of a KeyboardWedgeInput.
  */
 export function useRefusedReads({ isEnabled }) {
   const dispatch = useDispatch();
@@ -15,12 +15,12 @@ export function useRefusedReads({ isEnabled }) {
 
   function refuseRead() {
     dispatch(signalRefusedRead());
-    showErrorToast('Not counted. Cases are counted only on the Scan screen.');
+    showErrorToast('Not counted. Go to the Scan screen first.');
   }
 
   const { inputProps } = useKeyboardWedge({
     isEnabled: isEnabled && isScreenActive,
     onRead: refuseRead,
   });
-  return { ...inputProps, testID: 'refused-read-input' };
+  return inputProps;
 }

@@ -1,14 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../components/AppText';
+import { useSelector } from 'react-redux';
+import CompactText from '../components/CompactText';
 import Icon from '../components/Icon';
+import { useCompactFontScale } from '../hooks/useCompactFontScale';
 import InspectionListScreen from '../screens/InspectionListScreen';
 import SyncScreen from '../screens/SyncScreen';
 import TerminalSettingsScreen from '../screens/TerminalSettingsScreen';
-import { palette } from '../theme/palette';
+import { selectUnsentCount } from '../store';
+import { palette, tones } from '../theme/palette';
 import { spacing } from '../theme/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
+import { fonts } from '../theme/typography';
 
 const Tab = createBottomTabNavigator();
 
@@ -16,20 +19,19 @@ const ICONS_BY_ROUTE = { Home: 'home-variant', Sync: 'sync', Settings: 'cog' };
 const ICON_AREA_HEIGHT = 44;
 const LABEL_HEIGHT = 18;
 
-function getTabOptions({ route }) {
+function getTabOptions(route) {
   return {
     tabBarButtonTestID: `tab-${route.name}`,
     tabBarIcon: ({ color }) => (
       <Icon name={ICONS_BY_ROUTE[route.name]} size={26} color={color} />
     ),
     tabBarLabel: ({ color, focused }) => (
-      <AppText
+      <CompactText
         variant={focused ? 'secondaryBold' : 'secondary'}
         color={color}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
         {route.name}
-      </AppText>
+      </CompactText>
     ),
     tabBarAccessibilityLabel: route.name,
   };
@@ -37,12 +39,12 @@ function getTabOptions({ route }) {
 
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const labelHeight =
-    LABEL_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
+  const labelHeight = LABEL_HEIGHT * useCompactFontScale();
+  const unsentCount = useSelector(selectUnsentCount);
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
+        ...getTabOptions(route),
         headerShown: false,
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelPosition: 'below-icon',
@@ -50,19 +52,26 @@ export default function TabNavigator() {
           height: ICON_AREA_HEIGHT + labelHeight + insets.bottom,
           paddingTop: spacing.xs,
         },
-      }}
+      })}
     >
+      <Tab.Screen name="Home" component={InspectionListScreen} />
       <Tab.Screen
-        name="Home"
-        component={InspectionListScreen}
-        options={getTabOptions}
+        name="Sync"
+        component={SyncScreen}
+        options={{
+          tabBarBadge: unsentCount || undefined,
+          tabBarBadgeStyle: styles.badge,
+        }}
       />
-      <Tab.Screen name="Sync" component={SyncScreen} options={getTabOptions} />
-      <Tab.Screen
-        name="Settings"
-        component={TerminalSettingsScreen}
-        options={getTabOptions}
-      />
+      <Tab.Screen name="Settings" component={TerminalSettingsScreen} />
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: tones.orange.foreground,
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+  },
+});

@@ -1,24 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
+import BottomActionBar from '../components/BottomActionBar';
 import LoadingOrFailure from '../components/LoadingOrFailure';
 import CameraPanel from '../components/scan/CameraPanel';
-import KeyboardWedgeInput from '../components/scan/KeyboardWedgeInput';
+import KeyboardWedgeInput from '../components/KeyboardWedgeInput';
+import PillButton from '../components/PillButton';
 import LiveStoreTable from '../components/scan/LiveStoreTable';
 import ManualEntryPanel from '../components/scan/ManualEntryPanel';
-import ScanActionBar from '../components/scan/ScanActionBar';
 import ScanHeader from '../components/scan/ScanHeader';
 import ScanLimitNotice from '../components/scan/ScanLimitNotice';
 import ScanResultBanner from '../components/scan/ScanResultBanner';
 import ScanTotalRow from '../components/scan/ScanTotalRow';
-import ScreenHeader from '../components/ScreenHeader';
 import ScreenLayout from '../components/ScreenLayout';
 import { useAdapters } from '../hooks/useAdapters';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
 import { useInspection } from '../hooks/useInspection';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useKeyboardWedge } from '../hooks/useKeyboardWedge';
 import { useManualEntry } from '../hooks/useManualEntry';
 import { useScanCamera } from '../hooks/useScanCamera';
 import { useWakeLock } from '../hooks/useWakeLock';
+import ScreenFrame from '../navigation/ScreenFrame';
 import {
   recordScan,
   selectLastScannedStoreId,
@@ -26,13 +27,12 @@ import {
   selectStoreRows,
   undoLastScan,
 } from '../store';
-import { showErrorToast } from '../utils/toasts';
+import { hideToast, showErrorToast } from '../utils/toasts';
 
 export default function CaseScanScreen({ navigation, route }) {
   const { inspectionId } = route.params;
   const dispatch = useDispatch();
   const { CameraView, cameraPermission } = useAdapters();
-  const identity = useHeaderIdentity();
   const { inspection, failure, reloadInspection } = useInspection(inspectionId);
   const storeRows = useSelector(state => selectStoreRows(state, inspectionId));
   const banner = useSelector(state => selectScanBanner(state, inspectionId));
@@ -57,6 +57,7 @@ export default function CaseScanScreen({ navigation, route }) {
     onRead: text => recordRead(text, 'bluetooth'),
   });
   const manualEntry = useManualEntry({
+    banner,
     onSubmit: text => recordRead(text, 'manual'),
   });
   const camera = useScanCamera({
@@ -64,21 +65,18 @@ export default function CaseScanScreen({ navigation, route }) {
     onRead: ({ text, symbology }) => recordRead(text, 'camera', symbology),
   });
   useWakeLock(isActive);
+  // Another screen's toast would cover the header and contradict the banner.
+  useFocusEffect(hideToast);
 
   if (!inspection) {
     return (
-      <ScreenLayout>
-        <ScreenHeader
-          identity={identity}
-          title="Scan"
-          onBack={navigation.goBack}
-        />
+      <ScreenFrame title="Scan" onBack={navigation.goBack}>
         <LoadingOrFailure
           loadingLabel="Opening the inspection"
           failure={failure}
           onRetry={reloadInspection}
         />
-      </ScreenLayout>
+      </ScreenFrame>
     );
   }
 
@@ -92,7 +90,7 @@ export default function CaseScanScreen({ navigation, route }) {
         inspection={inspection}
         isCameraOn={camera.isOn}
         onBack={() => navigation.goBack()}
-        onOpenManualEntry={() => manualEntry.setIsOpen(true)}
+        onOpenManualEntry={manualEntry.openKeypad}
         onOpenScanLog={() => navigation.navigate('ScanLog', { inspectionId })}
         onToggleCamera={() => camera.setIsOn(!camera.isOn)}
       />
@@ -104,7 +102,10 @@ export default function CaseScanScreen({ navigation, route }) {
           onOpenSettings={() => cameraPermission.openSettings()}
         />
       )}
-      <ScanResultBanner banner={banner} />
+      <ScanResultBanner
+        banner={banner}
+        isAwaitingEntry={manualEntry.isAwaitingEntry}
+      />
       {manualEntry.isOpen ? (
         <ManualEntryPanel
           text={manualEntry.text}
@@ -116,6 +117,7 @@ export default function CaseScanScreen({ navigation, route }) {
         <>
           <ScanTotalRow
             inspection={inspection}
+            storeRows={storeRows}
             isScannerReady={keyboardWedge.hasFocus}
           />
           <ScanLimitNotice scanCount={inspection.scanCount} />
@@ -124,19 +126,21 @@ export default function CaseScanScreen({ navigation, route }) {
             highlightedStoreId={lastScannedStoreId}
             totalCases={inspection.totalCases}
           />
-          <ScanActionBar
-            secondaryButton={{
-              label: 'Undo last',
-              icon: 'undo',
-              disabled: inspection.totalCases === 0,
-              onPress: handleUndo,
-            }}
-            primaryButton={{
-              label: 'Finish',
-              onPress: () =>
-                navigation.navigate('InspectionSummary', { inspectionId }),
-            }}
-          />
+          <BottomActionBar>
+            <PillButton
+              label="Undo last"
+              icon="undo"
+              variant="outlined"
+              disabled={inspection.totalCases === 0}
+              onPress={handleUndo}
+            />
+            <PillButton
+              label="Finish"
+              onPress={() =>
+                navigation.navigate('InspectionSummary', { inspectionId })
+              }
+            />
+          </BottomActionBar>
         </>
       )}
     </ScreenLayout>

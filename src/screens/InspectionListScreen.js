@@ -10,12 +10,10 @@ import InspectionSection from '../components/home/InspectionSection';
 import MetricsCard from '../components/MetricsCard';
 import Notice from '../components/Notice';
 import PillButton from '../components/PillButton';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import ScrollContent from '../components/ScrollContent';
 import Touchable from '../components/Touchable';
 import { useCurrentDate } from '../hooks/useCurrentDate';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
+import ScreenFrame from '../navigation/ScreenFrame';
 import {
   refreshInspectionList,
   selectHome,
@@ -27,7 +25,6 @@ import { formatTimeOrDate, formatWeekdayDate } from '../utils/formatDates';
 
 export default function InspectionListScreen({ navigation }) {
   const dispatch = useDispatch();
-  const identity = useHeaderIdentity();
   const currentDate = useCurrentDate();
   const { today, todayInspections, olderUnsentInspections, todayCases } =
     useSelector(selectHome);
@@ -74,10 +71,10 @@ export default function InspectionListScreen({ navigation }) {
   ];
 
   return (
-    <ScreenLayout>
-      <ScreenHeader identity={identity} title={formatWeekdayDate(today)}>
-        {!isOnline && <ConnectionChip isOnline={false} />}
-      </ScreenHeader>
+    <ScreenFrame
+      title={formatWeekdayDate(today)}
+      headerAccessory={!isOnline && <ConnectionChip isOnline={false} />}
+    >
       <ScrollContent>
         {isListOutdated && failure && (
           <Notice tone="red" message={failure.message} onPress={refreshList} />
@@ -134,7 +131,7 @@ export default function InspectionListScreen({ navigation }) {
           </Touchable>
         )}
       </BottomActionBar>
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }
 

@@ -3,45 +3,35 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import IconButton from '../components/IconButton';
 import LoadingOrFailure from '../components/LoadingOrFailure';
-import KeyboardWedgeInput from '../components/scan/KeyboardWedgeInput';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import LeadActions from '../components/summary/LeadActions';
 import SummaryActionBar from '../components/summary/SummaryActionBar';
 import SummaryDialog from '../components/summary/SummaryDialog';
 import SummaryOverview from '../components/summary/SummaryOverview';
 import SummaryStoreList from '../components/summary/SummaryStoreList';
 import { useAdapters } from '../hooks/useAdapters';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
 import { useInspectionActions } from '../hooks/useInspectionActions';
 import { useInspectionSummary } from '../hooks/useInspectionSummary';
-import { useRefusedReads } from '../hooks/useRefusedReads';
+import ScreenFrame from '../navigation/ScreenFrame';
 import { selectIsSending, selectUser } from '../store';
 import { spacing } from '../theme/spacing';
 
 export default function InspectionSummaryScreen({ navigation, route }) {
   const { inspectionId } = route.params;
   const { DatePicker } = useAdapters();
-  const identity = useHeaderIdentity();
   const user = useSelector(selectUser);
   const isSending = useSelector(state => selectIsSending(state, inspectionId));
   const { inspection, summary, failure, reloadSummary } =
     useInspectionSummary(inspectionId);
   const actions = useInspectionActions(inspectionId);
-  const refusedReadInputProps = useRefusedReads({ isEnabled: !actions.dialog });
 
   function openScreen(routeName) {
     navigation.navigate(routeName, { inspectionId });
   }
 
   return (
-    <ScreenLayout>
-      <KeyboardWedgeInput {...refusedReadInputProps} />
-      <ScreenHeader
-        identity={identity}
-        title="Summary"
-        onBack={navigation.goBack}
-      >
+    <ScreenFrame
+      title="Summary"
+      headerAccessory={
         <View style={styles.headerButtons}>
           {summary && canEditInspection(inspection) && (
             <IconButton
@@ -56,7 +46,10 @@ export default function InspectionSummaryScreen({ navigation, route }) {
             onPress={() => openScreen('ScanLog')}
           />
         </View>
-      </ScreenHeader>
+      }
+      needsKeyboard={Boolean(actions.dialog)}
+      onBack={navigation.goBack}
+    >
       {summary && user ? (
         <>
           <SummaryStoreList summary={summary}>
@@ -96,7 +89,7 @@ export default function InspectionSummaryScreen({ navigation, route }) {
           onRetry={reloadSummary}
         />
       )}
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }
 

@@ -11,12 +11,10 @@ import KeyboardAvoidingLayout from '../components/KeyboardAvoidingLayout';
 import Notice from '../components/Notice';
 import OpenInspectionDialog from '../components/OpenInspectionDialog';
 import PillButton from '../components/PillButton';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import ScrollContent from '../components/ScrollContent';
 import { useAdapters } from '../hooks/useAdapters';
 import { useCurrentDate } from '../hooks/useCurrentDate';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
+import ScreenFrame from '../navigation/ScreenFrame';
 import { selectMasters, startInspection } from '../store';
 import { showErrorToast } from '../utils/toasts';
 
@@ -26,7 +24,6 @@ function createCustomerItem({ id, code, name }) {
 
 export default function NewInspectionScreen({ navigation }) {
   const dispatch = useDispatch();
-  const identity = useHeaderIdentity();
   const currentDate = useCurrentDate();
   const { DatePicker } = useAdapters();
   const { customers } = useSelector(selectMasters);
@@ -41,6 +38,7 @@ export default function NewInspectionScreen({ navigation }) {
   const [isValidated, setIsValidated] = useState(false);
   const [openInspectionId, setOpenInspectionId] = useState(null);
   const [pendingExitAction, setPendingExitAction] = useState(null);
+  const isCustomerMissing = isValidated && !customerId;
 
   usePreventRemove(details.memo.trim() !== '', ({ data: { action } }) => {
     if (action.type === 'REPLACE') {
@@ -73,13 +71,12 @@ export default function NewInspectionScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout>
+    <ScreenFrame
+      title="Start inspection"
+      needsKeyboard
+      onBack={navigation.goBack}
+    >
       <KeyboardAvoidingLayout>
-        <ScreenHeader
-          identity={identity}
-          title="Start inspection"
-          onBack={navigation.goBack}
-        />
         <ScrollContent>
           {customers.length === 0 && (
             <Notice
@@ -90,7 +87,7 @@ export default function NewInspectionScreen({ navigation }) {
           <FormField
             label="Customer"
             errorMessage={
-              isValidated && !customerId ? 'Choose a customer to start' : null
+              isCustomerMissing ? 'Choose a customer to start' : null
             }
           >
             <Dropdown
@@ -99,6 +96,7 @@ export default function NewInspectionScreen({ navigation }) {
               items={customerItems}
               value={customerId}
               onChange={setCustomerId}
+              isInvalid={isCustomerMissing}
               isSearchable
             />
           </FormField>
@@ -135,6 +133,6 @@ export default function NewInspectionScreen({ navigation }) {
           onCancel={() => setPendingExitAction(null)}
         />
       )}
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }

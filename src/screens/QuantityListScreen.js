@@ -5,15 +5,11 @@ import BottomActionBar from '../components/BottomActionBar';
 import Notice from '../components/Notice';
 import PillButton from '../components/PillButton';
 import PdfPreview from '../components/quantityList/PdfPreview';
-import KeyboardWedgeInput from '../components/scan/KeyboardWedgeInput';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import SegmentedControl from '../components/SegmentedControl';
 import { useAdapters } from '../hooks/useAdapters';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
 import { useInspection } from '../hooks/useInspection';
 import { useQuantityListPdf } from '../hooks/useQuantityListPdf';
-import { useRefusedReads } from '../hooks/useRefusedReads';
+import ScreenFrame from '../navigation/ScreenFrame';
 import { printQuantityList, shareQuantityList } from '../store';
 import { spacing } from '../theme/spacing';
 import { showErrorToast, showSuccessToast } from '../utils/toasts';
@@ -27,14 +23,10 @@ export default function QuantityListScreen({ navigation, route }) {
   const { inspectionId } = route.params;
   const dispatch = useDispatch();
   const { PdfView } = useAdapters();
-  const identity = useHeaderIdentity();
   const { inspection } = useInspection(inspectionId);
   const pdf = useQuantityListPdf(inspectionId);
   const [isSystemDialogOpen, setIsSystemDialogOpen] = useState(false);
   const [printFailure, setPrintFailure] = useState(null);
-  const refusedReadInputProps = useRefusedReads({
-    isEnabled: !isSystemDialogOpen,
-  });
   const canExport = pdf.isReady && !isSystemDialogOpen;
 
   async function exportPdf(createThunk) {
@@ -62,13 +54,11 @@ export default function QuantityListScreen({ navigation, route }) {
   }
 
   return (
-    <ScreenLayout>
-      <KeyboardWedgeInput {...refusedReadInputProps} />
-      <ScreenHeader
-        identity={identity}
-        title="Quantity list"
-        onBack={navigation.goBack}
-      />
+    <ScreenFrame
+      title="Quantity list"
+      needsKeyboard={isSystemDialogOpen}
+      onBack={navigation.goBack}
+    >
       <View style={styles.controls}>
         <SegmentedControl
           options={LAYOUT_OPTIONS}
@@ -99,10 +89,10 @@ export default function QuantityListScreen({ navigation, route }) {
           onPress={handlePrint}
         />
       </BottomActionBar>
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+  controls: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
 });

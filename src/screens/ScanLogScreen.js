@@ -4,22 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import LoadingOrFailure from '../components/LoadingOrFailure';
-import KeyboardWedgeInput from '../components/scan/KeyboardWedgeInput';
 import ScanDetailsDialog from '../components/scanLog/ScanDetailsDialog';
 import ScanLogFilters from '../components/scanLog/ScanLogFilters';
 import ScanLogList from '../components/scanLog/ScanLogList';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
 import { useInspection } from '../hooks/useInspection';
-import { useRefusedReads } from '../hooks/useRefusedReads';
 import { useScanLog } from '../hooks/useScanLog';
+import ScreenFrame from '../navigation/ScreenFrame';
 import { selectStoreRows } from '../store';
 import { surfaces } from '../theme/surfaces';
 
 export default function ScanLogScreen({ navigation, route }) {
   const { inspectionId } = route.params;
-  const identity = useHeaderIdentity();
   const insets = useSafeAreaInsets();
   const { inspection, failure, reloadInspection } = useInspection(inspectionId);
   const storeRows = useSelector(state => selectStoreRows(state, inspectionId));
@@ -27,9 +22,6 @@ export default function ScanLogScreen({ navigation, route }) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedScan, setSelectedScan] = useState(null);
   const scanLog = useScanLog({ inspectionId, ...filters });
-  const refusedReadInputProps = useRefusedReads({
-    isEnabled: !isFilterOpen && !selectedScan,
-  });
 
   function canDeleteScan(scan) {
     return canEditInspection(inspection) && scan.status !== 'void';
@@ -41,13 +33,11 @@ export default function ScanLogScreen({ navigation, route }) {
   }
 
   return (
-    <ScreenLayout>
-      <KeyboardWedgeInput {...refusedReadInputProps} />
-      <ScreenHeader
-        identity={identity}
-        title="Scan log"
-        onBack={navigation.goBack}
-      />
+    <ScreenFrame
+      title="Scan log"
+      needsKeyboard={isFilterOpen || Boolean(selectedScan)}
+      onBack={navigation.goBack}
+    >
       {inspection && scanLog.scans ? (
         <View
           style={[
@@ -85,7 +75,7 @@ export default function ScanLogScreen({ navigation, route }) {
           onRetry={failure ? reloadInspection : scanLog.reloadScans}
         />
       )}
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }
 

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { formatQuantity, isLead } from '@tallybay/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import ActionCard from '../components/ActionCard';
 import BottomActionBar from '../components/BottomActionBar';
@@ -7,16 +8,14 @@ import ConnectionChip from '../components/ConnectionChip';
 import EmptyState from '../components/EmptyState';
 import Notice from '../components/Notice';
 import PillButton from '../components/PillButton';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import ScrollContent from '../components/ScrollContent';
 import SectionTitle from '../components/SectionTitle';
 import MastersCard from '../components/sync/MastersCard';
 import PasswordDialog from '../components/sync/PasswordDialog';
 import UnsentItemCard from '../components/sync/UnsentItemCard';
 import { useCurrentDate } from '../hooks/useCurrentDate';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
 import { usePasswordPrompt } from '../hooks/usePasswordPrompt';
+import ScreenFrame from '../navigation/ScreenFrame';
 import {
   selectIsOnline,
   selectMasters,
@@ -39,7 +38,6 @@ function reportSendResult({ sentCount, failedCount, failure }) {
 }
 
 export default function SyncScreen() {
-  const identity = useHeaderIdentity();
   const currentDate = useCurrentDate();
   const { dispatchWithToken, passwordPrompt } = usePasswordPrompt();
   const user = useSelector(selectUser);
@@ -47,13 +45,18 @@ export default function SyncScreen() {
   const masters = useSelector(selectMasters);
   const masterSync = useSelector(selectMasterSync);
   const unsentItems = useSelector(selectUnsentItems);
-  const [lastSync, setLastSync] = useState({ isForced: false });
+  const [wasSyncForced, setWasSyncForced] = useState(false);
+  const [changedCounts, setChangedCounts] = useState(null);
+
+  // On a later visit, the list of received masters would look current.
+  useFocusEffect(useCallback(() => setChangedCounts(null), []));
 
   async function runMasterSync({ isForced }) {
-    setLastSync({ isForced });
+    setWasSyncForced(isForced);
+    setChangedCounts(null);
     const result = await dispatchWithToken(syncMasters({ isForced }));
     if (result?.changedCounts) {
-      setLastSync({ isForced, changedCounts: result.changedCounts });
+      setChangedCounts(result.changedCounts);
       showSuccessToast('Masters synced');
     } else if (result) {
       showErrorToast('Masters not synced');
@@ -68,30 +71,22 @@ export default function SyncScreen() {
   }
 
   return (
-    <ScreenLayout>
-      <ScreenHeader identity={identity} title="Sync">
-        <ConnectionChip isOnline={isOnline} />
-      </ScreenHeader>
+    <ScreenFrame
+      title="Sync"
+      headerAccessory={<ConnectionChip isOnline={isOnline} />}
+      needsKeyboard={Boolean(passwordPrompt)}
+    >
       <ScrollContent>
         {!isOnline && <Notice icon="wifi-off" message="No connection" />}
         <MastersCard
           masters={masters}
           masterSync={masterSync}
-          changedCounts={lastSync.changedCounts}
+          changedCounts={changedCounts}
           today={currentDate}
           isOnline={isOnline}
           onSync={() => runMasterSync({ isForced: false })}
-          onRetry={() => runMasterSync(lastSync)}
+          onRetry={() => runMasterSync({ isForced: wasSyncForced })}
         />
-        {user && isLead(user) && (
-          <ActionCard
-            label="Force full sync"
-            description="Download all masters again."
-            icon="cloud-refresh-outline"
-            disabled={!isOnline || masterSync.isSyncing}
-            onPress={() => runMasterSync({ isForced: true })}
-          />
-        )}
         <SectionTitle>Unsent inspections</SectionTitle>
         {unsentItems.map(item => (
           <UnsentItemCard
@@ -106,7 +101,16 @@ export default function SyncScreen() {
             icon="cloud-check-outline"
             tone="green"
             title="Nothing to send"
-            message="An inspection is listed here once you close it."
+            message="Closed inspections wait here until you send them."
+          />
+        )}
+        {user && isLead(user) && (
+          <ActionCard
+            label="Force full sync"
+            description="Download all masters again."
+            icon="cloud-refresh-outline"
+            disabled={!isOnline || masterSync.isSyncing}
+            onPress={() => runMasterSync({ isForced: true })}
           />
         )}
       </ScrollContent>
@@ -119,9 +123,9 @@ export default function SyncScreen() {
           onPress={() => runSend()}
         />
       </BottomActionBar>
-      {passwordPrompt && (
-        <PasswordDialog userName={identity.userName} {...passwordPrompt} />
+      {user && passwordPrompt && (
+        <PasswordDialog userName={user.displayName} {...passwordPrompt} />
       )}
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }

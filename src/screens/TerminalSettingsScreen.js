@@ -7,13 +7,11 @@ import AppText from '../components/AppText';
 import BottomActionBar from '../components/BottomActionBar';
 import ConfirmationDialog from '../components/ConfirmationDialog';
 import PillButton from '../components/PillButton';
-import ScreenHeader from '../components/ScreenHeader';
-import ScreenLayout from '../components/ScreenLayout';
 import ScrollContent from '../components/ScrollContent';
 import AccountCard from '../components/settings/AccountCard';
 import PreferencesCard from '../components/settings/PreferencesCard';
 import { useAdapters } from '../hooks/useAdapters';
-import { useHeaderIdentity } from '../hooks/useHeaderIdentity';
+import ScreenFrame from '../navigation/ScreenFrame';
 import {
   logOut,
   resetTerminal,
@@ -35,7 +33,6 @@ function selectOpenInspection(state) {
 
 export default function TerminalSettingsScreen({ navigation }) {
   const dispatch = useDispatch();
-  const identity = useHeaderIdentity();
   const { deviceInfo } = useAdapters();
   const user = useSelector(selectUser);
   const terminal = useSelector(selectTerminal);
@@ -66,8 +63,7 @@ export default function TerminalSettingsScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout>
-      <ScreenHeader identity={identity} title="Settings" />
+    <ScreenFrame title="Settings" needsKeyboard={Boolean(dialogName)}>
       <ScrollContent>
         <AccountCard user={user} terminal={terminal} />
         <PreferencesCard
@@ -124,7 +120,7 @@ export default function TerminalSettingsScreen({ navigation }) {
           onCancel={closeDialog}
         />
       )}
-    </ScreenLayout>
+    </ScreenFrame>
   );
 }
 

@@ -26,6 +26,7 @@ export const surfaces = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: CARD_PADDING,
   },
+  invalidInput: { borderColor: palette.danger },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

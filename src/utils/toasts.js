@@ -16,3 +16,7 @@ export function showSuccessToast(message) {
 export function showErrorToast(message) {
   showToast('error', message, ERROR_DURATION_MS);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

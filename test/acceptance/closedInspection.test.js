@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { launchSyncedApp } from '../support/appDriver';
-import { completeInspection, logOut, pressButton } from '../support/appSteps';
+import {
+  completeInspection,
+  getButton,
+  logOut,
+  pressButton,
+  queryButton,
+} from '../support/appSteps';
 
-test("prints a closed inspection offline in the customer's per-store layout", async () => {
+test("check 8: a closed inspection prints offline in the customer's per-store layout", async () => {
   const app = await launchSyncedApp();
   await completeInspection('Maple Foods', ['MF008000001', 'MF012000001']);
   await app.setOnline(false);
@@ -18,16 +24,16 @@ test("prints a closed inspection offline in the customer's per-store layout", as
   );
 });
 
-test('offers Reopen for a closed inspection to a lead and not to an operator', async () => {
+test('check 12: Reopen is offered to a lead and not to an operator', async () => {
   const app = await launchSyncedApp({ role: 'operator' });
   await completeInspection('Maple Foods', ['MF012000001']);
   await pressButton(/Maple Foods/);
   expect(screen.getByLabelText('Cases: 1')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Reopen' })).toBeNull();
+  expect(queryButton('Reopen')).toBeNull();
 
   await pressButton('Done');
   await logOut();
   await app.logIn('lead');
   await pressButton(/Maple Foods/);
-  expect(screen.getByRole('button', { name: 'Reopen' })).toBeEnabled();
+  expect(getButton('Reopen')).toBeEnabled();
 });

@@ -17,7 +17,7 @@ import {
   scanLabels,
 } from '../support/scanSteps';
 
-test('counts an SCM label for its store and in the total', async () => {
+test('check 2: an SCM label counts for its store and in the total', async () => {
   const app = await launchScanScreen();
 
   await app.scanByCamera('MF012000001');
@@ -26,7 +26,7 @@ test('counts an SCM label for its store and in the total', async () => {
   expect(getTotalCases()).toHaveTextContent('1');
 });
 
-test('shows Duplicate and keeps the counts when a label is scanned again', async () => {
+test('check 3: the same label again shows Duplicate and changes no count', async () => {
   const app = await launchScanScreen();
   installFakeTimers();
   await app.scanByCamera('MF012000001');
@@ -39,7 +39,7 @@ test('shows Duplicate and keeps the counts when a label is scanned again', async
   expect(getTotalCases()).toHaveTextContent('1');
 });
 
-test("shows Wrong customer and counts nothing for another customer's store", async () => {
+test("check 4: another customer's store shows Wrong customer and counts nothing", async () => {
   const app = await launchScanScreen();
 
   await app.scanByCamera('MF110000001');
@@ -48,7 +48,7 @@ test("shows Wrong customer and counts nothing for another customer's store", asy
   expect(getTotalCases()).toHaveTextContent('0');
 });
 
-test('keeps 20 cases scanned offline after a restart', async () => {
+test('check 5: 20 cases scanned offline are still counted after a restart', async () => {
   const app = await launchScanScreen();
   await app.setOnline(false);
   await scanLabels(buildLabels('012', 20));
@@ -60,7 +60,7 @@ test('keeps 20 cases scanned offline after a restart', async () => {
   expect(getTotalCases()).toHaveTextContent('20');
 });
 
-test('counts a keyboard read with source bluetooth while the camera is off', async () => {
+test('check 6: a keyboard read counts with source bluetooth while the camera is off', async () => {
   const app = await launchScanScreen();
   await pressButton('Turn camera off');
 
@@ -71,7 +71,7 @@ test('counts a keyboard read with source bluetooth while the camera is off', asy
   expect(listScans(app)).toMatchObject([{ result: 'ok', source: 'bluetooth' }]);
 });
 
-test('Undo last lowers the count by one and the log shows the scan as void', async () => {
+test('check 7: Undo last lowers the count by one and the log shows the scan as void', async () => {
   await launchScanScreen({ labels: buildLabels('012', 3) });
 
   await pressButton('Undo last');
@@ -83,7 +83,7 @@ test('Undo last lowers the count by one and the log shows the scan as void', asy
   expect(screen.getAllByText('OK')).toHaveLength(2);
 });
 
-test('explains a denied camera permission and offers the Bluetooth scanner', async () => {
+test('check 11: a denied camera permission shows the explanation and offers the Bluetooth scanner', async () => {
   const app = await launchSyncedApp();
   app.adapters.cameraPermission.status = 'blocked';
 

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { launchApp, launchSyncedApp } from '../support/appDriver';
 import {
   completeInspection,
+  getButton,
   openTab,
   pressButton,
   scanByKeyboard,
@@ -13,10 +14,6 @@ import { setSystemClock } from '../support/systemClock';
 async function launchUnsyncedApp() {
   const app = await launchApp();
   await app.logIn();
-}
-
-function getNewInspectionButton() {
-  return screen.getByRole('button', { name: 'New inspection' });
 }
 
 async function leaveInspectionOpen(labelText) {
@@ -38,7 +35,7 @@ describe('before the first master sync', () => {
     await launchUnsyncedApp();
 
     expect(screen.getByLabelText('Last sync: Never')).toBeOnTheScreen();
-    expect(getNewInspectionButton()).toBeDisabled();
+    expect(getButton('New inspection')).toBeDisabled();
   });
 
   test.each(['New inspection', 'Go to Sync'])(

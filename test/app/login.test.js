@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp } from '../support/appDriver';
 import {
+  getButton,
   logOut,
   pressButton,
   submitLogin,
@@ -71,7 +72,7 @@ describe('first launch', () => {
     const app = await launchApp();
     const resumeServer = app.pauseServer();
     await submitLogin(app.getCredentials());
-    expect(screen.getByRole('button', { name: 'Log in' })).toBeBusy();
+    expect(getButton('Log in')).toBeBusy();
 
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
     resumeServer();

@@ -58,6 +58,29 @@ describe('preferences', () => {
     },
   );
 
+  test('vibrates without a tone when Scan sound is off', async () => {
+    const app = await openSettings();
+    await pressControl('switch', 'Scan sound');
+    await startInspection('Maple Foods');
+
+    await scanByKeyboard('MF012000001');
+
+    expect(app.adapters.scanFeedback).toMatchObject({
+      tones: [],
+      vibrations: ['ok'],
+    });
+  });
+
+  test('opens Scan without the camera when Camera on by default is off', async () => {
+    await openSettings();
+    await pressControl('switch', 'Camera on by default');
+
+    await startInspection('Maple Foods');
+
+    expect(screen.getByLabelText('Turn camera on')).toBeOnTheScreen();
+    expect(screen.queryByTestId('camera-view')).not.toBeOnTheScreen();
+  });
+
   test('shows a failed save and restores the previous value', async () => {
     const app = await openSettings();
     jest

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { launchApp, launchSyncedApp } from '../support/appDriver';
 import {
   completeInspection,
+  confirmDialog,
+  getButton,
   openTab,
   pressButton,
   sendResults,
@@ -18,14 +20,8 @@ async function launchWithTwoClosedInspections(options) {
   return app;
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 function getLastSyncCursor(app) {
-  return new URLSearchParams(app.server.requests.at(-1).searchParams).get(
-    'since',
-  );
+  return app.server.requests.at(-1).searchParams.get('since');
 }
 
 beforeEach(() => setSystemClock('2027-01-07T08:00'));
@@ -55,6 +51,14 @@ describe('masters', () => {
     expect(
       screen.getByText('No changes since the previous sync.'),
     ).toBeOnTheScreen();
+  });
+
+  test('omits what was received on a later visit', async () => {
+    await launchSyncedApp();
+
+    await openTab('Sync');
+
+    expect(screen.queryByText(/^Received/)).not.toBeOnTheScreen();
   });
 
   test('shows the button as busy while the request is pending', async () => {
@@ -128,6 +132,14 @@ describe('unsent inspections', () => {
     expect(secondItem).toHaveTextContent(/Harbor Drug, Jan 7.*1 case, 1 KB/);
   });
 
+  test('are counted on the Sync tab', async () => {
+    await launchWithTwoClosedInspections();
+
+    expect(
+      within(screen.getByTestId('tab-Sync')).getByText('2'),
+    ).toBeOnTheScreen();
+  });
+
   test('show progress per item while they are sent', async () => {
     const app = await launchWithTwoClosedInspections();
     const resumeServer = app.pauseServer();
@@ -191,8 +203,8 @@ describe('unsent inspections', () => {
     await openTab('Home');
     await pressButton('Maple Foods');
 
-    await pressButton('Delete inspection');
     await pressButton('Delete');
+    await confirmDialog('Delete inspection');
     await openTab('Sync');
 
     expect(screen.getByTestId('unsent-item')).toHaveTextContent(

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressButton, scanByKeyboard } from '../support/appSteps';
+import {
+  closeInspection,
+  getButton,
+  pressButton,
+  scanByKeyboard,
+} from '../support/appSteps';
 import {
   getBanner,
   getBannerTitle,
@@ -57,13 +62,15 @@ test('names the store and serial that Undo last voided', async () => {
 
   await pressButton('Undo last');
 
-  expect(getBanner()).toHaveTextContent(/Undone.*012 Riverside, case 000123/);
+  expect(getBannerTitle()).toHaveTextContent('Undone');
+  expect(getBanner()).toHaveTextContent(/012 Riverside/);
+  expect(getBanner()).toHaveTextContent(/case 000123/i);
 });
 
 test('disables Undo last while no case is counted', async () => {
   await launchScanScreen({ labels: ['MF999000001'] });
 
-  expect(screen.getByRole('button', { name: 'Undo last' })).toBeDisabled();
+  expect(getButton('Undo last')).toBeDisabled();
 });
 
 test('warns from the 4,500th record', async () => {
@@ -93,6 +100,14 @@ test('allows Undo last in a full inspection', async () => {
   await pressButton('Undo last');
 
   expect(getTotalCases()).toHaveTextContent('4,999');
+});
+
+test('closes a full inspection', async () => {
+  await launchWithScanCount(5000);
+
+  await closeInspection();
+
+  expect(screen.getByLabelText('Cases: 5,000')).toBeOnTheScreen();
 });
 
 test('holds the wake lock only while Scan is on top', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { pressButton, scanByKeyboard } from '../support/appSteps';
+import { getButton, pressButton, scanByKeyboard } from '../support/appSteps';
 import {
   getBannerTitle,
   getTotalCases,
@@ -34,6 +34,12 @@ test('counts a typed label with source manual and closes the keypad', async () =
     { raw: 'MF012000001', result: 'ok', source: 'manual' },
   ]);
   expect(getTotalCases()).toHaveTextContent('1');
+});
+
+test('shows the instruction instead of the result of the previous case', async () => {
+  await launchManualEntry({ labels: ['MF012000001'] });
+
+  expect(getBannerTitle()).toHaveTextContent('Type the label');
 });
 
 test('keeps the text of an unreadable entry for correction', async () => {
@@ -83,7 +89,7 @@ test('discards the typed text on Cancel', async () => {
   await pressButton('Cancel');
   await pressButton('Enter label manually');
 
-  expect(screen.getByRole('button', { name: 'Count case' })).toBeDisabled();
+  expect(getButton('Count case')).toBeDisabled();
 });
 
 test('counts a scanner read while the keypad is open, without changing its text', async () => {

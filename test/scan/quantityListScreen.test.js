@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   closeInspection,
+  getButton,
   pressButton,
   pressControl,
 } from '../support/appSteps';
@@ -60,8 +61,8 @@ test('disables Print and Share PDF until the selected layout is created', async 
   await pressControl('radio', 'All stores');
 
   expect(screen.getByText('Creating the quantity list')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+  expect(getButton('Print')).toBeDisabled();
+  expect(getButton('Share PDF')).toBeDisabled();
 });
 
 test('prints DRAFT for an open inspection', async () => {
@@ -119,7 +120,7 @@ test('offers a retry when the PDF cannot be created', async () => {
 
   await pressButton('Try again');
 
-  expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled();
+  expect(getButton('Print')).toBeEnabled();
 });
 
 test('prints when only the preview fails', async () => {

@@ -3,10 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { tones } from '../../src/theme/palette';
 import {
   closeInspection,
+  confirmDialog,
+  getButton,
   openTab,
   pressButton,
+  pressButtons,
   pressControl,
   scanByKeyboard,
+  sendResults,
   syncMasters,
   typeText,
 } from '../support/appSteps';
@@ -20,6 +24,7 @@ import {
   launchScanScreen,
   listScans,
 } from '../support/scanSteps';
+import { setSystemClock } from '../support/systemClock';
 import {
   buildCountPlan,
   buildMastersWithCountPlan,
@@ -41,6 +46,8 @@ async function syncPlanAndReturnToScan(app, shippingPlan) {
   await openTab('Home');
   await pressButton(/Maple Foods/);
 }
+
+beforeEach(() => setSystemClock('2027-01-07T08:00'));
 
 describe('a plan of counts', () => {
   test('shows scanned against planned cases, also for a store with no scan', async () => {
@@ -66,6 +73,16 @@ describe('a plan of counts', () => {
     expect(getBannerTitle()).toHaveTextContent('Over the plan');
     expect(getBanner()).toHaveStyle({ backgroundColor: tones.blue.foreground });
     expect(app.adapters.scanFeedback.tones).toEqual(['ok', 'warning']);
+  });
+
+  test('shows a surplus that makes the total equal the plan', async () => {
+    await launchWithCountPlan({ '008': 1, '012': 1 }, buildLabels('012', 2));
+
+    expect(getTotalCases()).toHaveTextContent('2 / 2');
+    expect(screen.getByText('1 over')).toBeOnTheScreen();
+    expect(screen.getByTestId('store-row-012')).toHaveAccessibleName(
+      /over the plan$/,
+    );
   });
 
   test('lists each store that is short or over on Summary', async () => {
@@ -102,7 +119,21 @@ describe('a plan of counts', () => {
 
     await pressButton('Close inspection');
 
-    expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+    expect(getButton('Close inspection')).toBeDisabled();
+  });
+
+  test('sends a one-tap reason with the inspection', async () => {
+    const app = await launchWithCountPlan({ '012': 2 }, ['MF012000001']);
+    await pressButtons('Finish', 'Close inspection');
+
+    await pressControl('radio', 'Counted on another terminal');
+    await confirmDialog('Close inspection');
+    await pressButton('Done');
+    await sendResults();
+
+    expect(app.server.listInspections()).toMatchObject([
+      { differenceReason: 'Counted on another terminal' },
+    ]);
   });
 
   test('closes with a typed reason and shows it', async () => {
@@ -112,18 +143,19 @@ describe('a plan of counts', () => {
 
     await pressControl('radio', 'Other reason');
     await typeText('Reason', 'Crushed by the forklift');
-    await pressButton('Close');
+    await confirmDialog('Close inspection');
 
     expect(screen.getByText('Closed')).toBeOnTheScreen();
     expect(screen.getByText('Crushed by the forklift')).toBeOnTheScreen();
   });
 
   test.each([
-    ['arrives', buildMasters()],
-    ['is replaced', buildMastersWithCountPlan({ '012': 2, '013': 9 })],
+    ['arrives', buildMasters],
+    ['is replaced', () => buildMastersWithCountPlan({ '012': 2, '013': 9 })],
   ])(
     'changes the planned figures and no scan when it %s during an inspection',
-    async (_, masters) => {
+    async (_, createMasters) => {
+      const masters = createMasters();
       const app = await launchScanScreen({
         masters,
         labels: [...buildLabels('012', 2), 'MF999000001'],

@@ -3,8 +3,10 @@ import { launchSyncedApp } from '../support/appDriver';
 import {
   closeInspection,
   completeInspection,
+  confirmDialog,
   openTab,
   pressButton,
+  queryButton,
   scanByKeyboard,
   sendResults,
   startInspection,
@@ -15,6 +17,7 @@ import {
   getStoreCases,
   getTotalCases,
   launchScanScreen,
+  listInspections,
 } from '../support/scanSteps';
 
 async function launchOpenSummary(labels) {
@@ -32,14 +35,6 @@ async function launchLeadWithClosedInspection() {
 async function openInspectionCard(stateTitle) {
   await openTab('Home');
   await pressButton(stateTitle);
-}
-
-function listInspections(app) {
-  return app.queryRows('SELECT * FROM inspections');
-}
-
-function queryButton(name) {
-  return screen.queryByRole('button', { name });
 }
 
 describe('an open inspection', () => {
@@ -111,8 +106,8 @@ describe('an open inspection', () => {
     const app = await launchOpenSummary(['MF999000001']);
     expect(queryButton('Close inspection')).toBeNull();
 
-    await pressButton('Discard inspection');
     await pressButton('Discard');
+    await confirmDialog('Discard inspection');
 
     expect(queryButton('New inspection')).toBeOnTheScreen();
     expect(listInspections(app)).toEqual([]);
@@ -122,7 +117,7 @@ describe('an open inspection', () => {
     await launchOpenSummary(['MF012000001']);
 
     expect(queryButton('Close inspection')).toBeEnabled();
-    expect(queryButton('Discard inspection')).toBeNull();
+    expect(queryButton('Discard')).toBeNull();
   });
 
   test('offers a retry when the summary cannot be read', async () => {
@@ -172,8 +167,8 @@ describe('a closed inspection', () => {
     const app = await launchLeadWithClosedInspection();
     await openInspectionCard('Closed');
 
-    await pressButton('Delete inspection');
     await pressButton('Delete');
+    await confirmDialog('Delete inspection');
 
     expect(queryButton('New inspection')).toBeOnTheScreen();
     expect(listInspections(app)).toEqual([]);
@@ -185,7 +180,7 @@ describe('a closed inspection', () => {
     await closeInspection();
 
     expect(queryButton('Edit date and notes')).toBeNull();
-    expect(queryButton('Delete inspection')).toBeNull();
+    expect(queryButton('Delete')).toBeNull();
   });
 
   test('cannot be reopened or deleted while it is being sent', async () => {
@@ -197,7 +192,7 @@ describe('a closed inspection', () => {
     await openInspectionCard('Closed');
 
     expect(queryButton('Reopen')).toBeDisabled();
-    expect(queryButton('Delete inspection')).toBeDisabled();
+    expect(queryButton('Delete')).toBeDisabled();
     resumeServer();
     await screen.findByText('Sent');
   });
@@ -210,7 +205,7 @@ test('a sent inspection is read-only for a lead', async () => {
   await openInspectionCard('Sent');
 
   expect(queryButton('Quantity list')).toBeEnabled();
-  for (const name of ['Reopen', 'Delete inspection', 'Edit date and notes']) {
+  for (const name of ['Reopen', 'Delete', 'Edit date and notes']) {
     expect(queryButton(name)).toBeNull();
   }
 });

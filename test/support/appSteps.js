@@ -28,8 +28,22 @@ export async function pressControl(role, name) {
   );
 }
 
+export function getButton(name) {
+  return getActiveScope().getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return getActiveScope().queryByRole('button', { name });
+}
+
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
 }
 
 export async function typeText(label, text) {
@@ -39,9 +53,9 @@ export async function typeText(label, text) {
   );
 }
 
-export async function selectOption(dropdownLabel, optionLabel) {
-  await pressControl('combobox', dropdownLabel);
-  await pressButton(optionLabel);
+export async function confirmDialog(buttonName) {
+  await screen.findByTestId('dialog');
+  await pressButton(buttonName);
 }
 
 export async function openTab(tabName) {
@@ -118,7 +132,7 @@ export async function scanByKeyboard(text) {
 export async function closeInspection() {
   await pressButton('Finish');
   await pressButton('Close inspection');
-  await pressButton('Close');
+  await confirmDialog('Close inspection');
   await screen.findByText('Closed');
 }
 

@@ -29,6 +29,10 @@ export async function launchScanScreen({
   return app;
 }
 
+export function listInspections(app) {
+  return app.queryRows('SELECT * FROM inspections');
+}
+
 export function listScans(app) {
   return app.queryRows('SELECT * FROM scans ORDER BY sequence_number');
 }

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme/palette';
+import { spacing } from '../../theme/spacing';
+import { surfaces } from '../../theme/surfaces';
 import LoadingOrFailure from '../LoadingOrFailure';
 
 /**
@@ -8,7 +10,7 @@ import LoadingOrFailure from '../LoadingOrFailure';
  */
 export default function PdfPreview({ PdfView, pdf }) {
   return (
-    <View style={styles.preview}>
+    <View style={[surfaces.card, styles.preview]}>
       {pdf.filePath && (
         <PdfView
           filePath={pdf.filePath}
@@ -30,6 +32,11 @@ export default function PdfPreview({ PdfView, pdf }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1 },
-  overlay: { backgroundColor: palette.page },
+  preview: {
+    flex: 1,
+    marginBottom: spacing.md,
+    marginHorizontal: spacing.lg,
+    overflow: 'hidden',
+  },
+  overlay: { backgroundColor: palette.card },
 });

@@ -37,7 +37,6 @@ export default function CameraPermissionPanel({
         <PillButton
           label="Open system settings"
           icon="cog"
-          focusable={false}
           onPress={onOpenSettings}
         />
       )}
@@ -45,7 +44,6 @@ export default function CameraPermissionPanel({
         label="Use Bluetooth scanner only"
         icon="bluetooth"
         variant="outlined"
-        focusable={false}
         onPress={onUseScannerOnly}
       />
     </ScrollView>

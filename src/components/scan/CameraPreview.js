@@ -2,9 +2,12 @@ import { SYMBOLOGY_TITLES } from '@tallybay/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme/palette';
-import { radii, spacing } from '../../theme/spacing';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/spacing';
 import CompactText from '../CompactText';
 import IconButton from '../IconButton';
+
+// Keeps the aiming frame clear of the torch button.
+const FRAME_MARGIN = TOUCH_TARGET_SIZE + spacing.sm;
 
 export default function CameraPreview({
   CameraView,
@@ -35,7 +38,6 @@ export default function CameraPreview({
         icon="flashlight"
         label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
         color={isTorchOn ? palette.navy : palette.inverseText}
-        focusable={false}
         onPress={() => setIsTorchOn(!isTorchOn)}
         style={[styles.torchButton, isTorchOn && styles.activeTorchButton]}
       />
@@ -49,10 +51,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 3,
     bottom: '18%',
-    left: '14%',
+    left: FRAME_MARGIN,
     pointerEvents: 'none',
     position: 'absolute',
-    right: '14%',
+    right: FRAME_MARGIN,
     top: '18%',
   },
   hint: {

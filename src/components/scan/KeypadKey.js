@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { palette } from '../../theme/palette';
-import { radii, TOUCH_TARGET_SIZE } from '../../theme/spacing';
+import { radii } from '../../theme/spacing';
 import CompactText from '../CompactText';
 import Touchable from '../Touchable';
 
@@ -10,15 +10,15 @@ export default function KeypadKey({
   isControl = false,
   onPress,
 }) {
+  const wordVariant = isControl ? 'title' : 'secondaryBold';
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
-      focusable={false}
       onPress={onPress}
       style={[styles.key, isControl && styles.controlKey]}
     >
       <CompactText
-        variant={title.length === 1 ? 'heading' : 'secondaryBold'}
+        variant={title.length === 1 ? 'heading' : wordVariant}
         color={isControl ? palette.inverseText : palette.text}
         adjustsFontSizeToFit
         numberOfLines={1}
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flex: 1,
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET_SIZE,
   },
   controlKey: { backgroundColor: palette.slate, borderColor: palette.slate },
 });

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme/palette';
 import { spacing } from '../../theme/spacing';
 import { surfaces } from '../../theme/surfaces';
+import BottomActionBar from '../BottomActionBar';
 import CompactText from '../CompactText';
 import IconButton from '../IconButton';
+import PillButton from '../PillButton';
 import LabelKeypad from './LabelKeypad';
-import ScanActionBar from './ScanActionBar';
 
 // GS1 labels print spaces and brackets that their barcodes don't contain.
 const PLACEHOLDER = 'Leave out spaces and ( )';
@@ -19,52 +20,53 @@ export default function ManualEntryPanel({
 }) {
   return (
     <>
-      <View style={styles.field}>
-        <CompactText variant="secondary">
-          {text
-            ? formatQuantity(text.length, 'character')
-            : 'Type the characters under the barcode'}
+      <View style={[surfaces.input, styles.display]}>
+        <CompactText
+          variant={text ? 'title' : 'body'}
+          color={text ? palette.text : palette.slate}
+          aria-live="polite"
+          style={styles.text}
+          testID="manual-entry-text"
+        >
+          {text || PLACEHOLDER}
         </CompactText>
-        <View style={[surfaces.input, styles.display]}>
+        {text !== '' && (
           <CompactText
-            variant={text ? 'title' : 'body'}
-            color={text ? palette.text : palette.slate}
-            aria-live="polite"
-            style={styles.text}
-            testID="manual-entry-text"
+            variant="secondary"
+            accessibilityLabel={formatQuantity(text.length, 'character')}
           >
-            {text || PLACEHOLDER}
+            {text.length} typed
           </CompactText>
-          <IconButton
-            icon="backspace-outline"
-            label="Delete last character"
-            color={palette.navy}
-            disabled={text === ''}
-            focusable={false}
-            onLongPress={() => onChange('')}
-            onPress={() => onChange(text.slice(0, -1))}
-          />
-        </View>
+        )}
+        <IconButton
+          icon="backspace-outline"
+          label="Delete last character"
+          color={palette.navy}
+          disabled={text === ''}
+          onLongPress={() => onChange('')}
+          onPress={() => onChange(text.slice(0, -1))}
+        />
       </View>
       <LabelKeypad onCharacter={character => onChange(text + character)} />
-      <ScanActionBar
-        secondaryButton={{ label: 'Cancel', onPress: onCancel }}
-        primaryButton={{
-          label: 'Count case',
-          disabled: text.trim() === '',
-          onPress: onSubmit,
-        }}
-      />
+      <BottomActionBar>
+        <PillButton label="Cancel" variant="outlined" onPress={onCancel} />
+        <PillButton
+          label="Count case"
+          disabled={text.trim() === ''}
+          onPress={onSubmit}
+        />
+      </BottomActionBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
+  display: {
+    borderColor: palette.navy,
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    marginHorizontal: 6,
+    marginTop: spacing.sm,
+    paddingRight: 0,
   },
-  display: { borderColor: palette.navy, gap: 0, paddingRight: 0 },
   text: { flex: 1, minWidth: 0 },
 });

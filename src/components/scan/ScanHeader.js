@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../../theme/palette';
 import { spacing } from '../../theme/spacing';
 import { formatShortDate } from '../../utils/formatDates';
 import CompactText from '../CompactText';
 import IconButton from '../IconButton';
+import StatusBarBackground from '../StatusBarBackground';
 
 export default function ScanHeader({
   inspection,
@@ -14,50 +14,44 @@ export default function ScanHeader({
   onOpenScanLog,
   onToggleCamera,
 }) {
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-      <IconButton
-        icon="arrow-left"
-        label="Back"
-        focusable={false}
-        onPress={onBack}
-      />
-      <View accessible accessibilityRole="header" style={styles.titles}>
-        <CompactText
-          variant="title"
-          color={palette.inverseText}
-          numberOfLines={1}
-        >
-          {inspection.customerName}
-        </CompactText>
-        <CompactText
-          variant="secondary"
-          color={palette.inverseText}
-          numberOfLines={1}
-        >
-          Ships {formatShortDate(inspection.shipDate)}
-        </CompactText>
+    <>
+      <StatusBarBackground />
+      <View style={styles.header}>
+        <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+        <View accessible accessibilityRole="header" style={styles.titles}>
+          <CompactText
+            variant="title"
+            color={palette.inverseText}
+            numberOfLines={1}
+          >
+            {inspection.customerName}
+          </CompactText>
+          <CompactText
+            variant="secondary"
+            color={palette.inverseText}
+            numberOfLines={1}
+          >
+            Ships {formatShortDate(inspection.shipDate)}
+          </CompactText>
+        </View>
+        <IconButton
+          icon="keyboard-outline"
+          label="Enter label manually"
+          onPress={onOpenManualEntry}
+        />
+        <IconButton
+          icon="format-list-bulleted"
+          label="Scan log"
+          onPress={onOpenScanLog}
+        />
+        <IconButton
+          icon={isCameraOn ? 'camera' : 'camera-off'}
+          label={isCameraOn ? 'Turn camera off' : 'Turn camera on'}
+          onPress={onToggleCamera}
+        />
       </View>
-      <IconButton
-        icon="keyboard-outline"
-        label="Enter label manually"
-        focusable={false}
-        onPress={onOpenManualEntry}
-      />
-      <IconButton
-        icon="format-list-bulleted"
-        label="Scan log"
-        focusable={false}
-        onPress={onOpenScanLog}
-      />
-      <IconButton
-        icon={isCameraOn ? 'camera' : 'camera-off'}
-        label={isCameraOn ? 'Turn camera off' : 'Turn camera on'}
-        focusable={false}
-        onPress={onToggleCamera}
-      />
-    </View>
+    </>
   );
 }
 

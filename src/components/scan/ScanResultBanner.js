@@ -7,10 +7,11 @@ import { spacing } from '../../theme/spacing';
 import CompactText from '../CompactText';
 import Icon from '../Icon';
 
-const BANNER_HEIGHT = 76;
+const BANNER_HEIGHT = 80;
 
 const APPEARANCES = {
   idle: { icon: 'barcode-scan', backgroundColor: palette.slate },
+  entry: { icon: 'keyboard-outline', backgroundColor: palette.slate },
   ok: { icon: 'check-circle', backgroundColor: tones.green.foreground },
   warning: {
     icon: 'alert-circle-check',
@@ -28,16 +29,23 @@ const IDLE_BANNER = {
   cases: null,
 };
 
+const ENTRY_BANNER = {
+  kind: 'entry',
+  title: 'Type the label',
+  detail: 'Copy the line under the barcode.',
+  cases: null,
+};
+
 function describeBanner({ title, detail, cases }) {
   const countText = cases === null ? '' : `, ${formatQuantity(cases, 'case')}`;
   return `${title}${countText}. ${detail}`;
 }
 
 /** `banner` is null before the first read, and a new object after each one. */
-export default function ScanResultBanner({ banner }) {
+export default function ScanResultBanner({ banner, isAwaitingEntry }) {
   const announcedBannerRef = useRef(banner);
   const height = BANNER_HEIGHT * useCompactFontScale();
-  const content = banner ?? IDLE_BANNER;
+  const content = isAwaitingEntry ? ENTRY_BANNER : (banner ?? IDLE_BANNER);
   const { icon, backgroundColor } = APPEARANCES[content.kind];
 
   // iOS has no live regions, and Android's skip a result with unchanged text.
@@ -62,11 +70,16 @@ export default function ScanResultBanner({ banner }) {
           color={palette.inverseText}
           adjustsFontSizeToFit
           numberOfLines={1}
+          style={styles.title}
           testID="scan-result-title"
         >
           {content.title}
         </CompactText>
-        <CompactText color={palette.inverseText} numberOfLines={2}>
+        <CompactText
+          color={palette.inverseText}
+          numberOfLines={2}
+          style={styles.detail}
+        >
           {content.detail}
         </CompactText>
       </View>
@@ -87,4 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { flex: 1 },
+  // The default line height of Japanese text would exceed BANNER_HEIGHT.
+  title: { lineHeight: 30 },
+  detail: { lineHeight: 20 },
 });

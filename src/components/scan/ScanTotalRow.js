@@ -1,4 +1,6 @@
+import { compareWithPlan, formatCount } from '@tallybay/domain';
 import { StyleSheet, View } from 'react-native';
+import { tones } from '../../theme/palette';
 import { spacing } from '../../theme/spacing';
 import { describeCaseCount } from '../../utils/describeCases';
 import CompactText from '../CompactText';
@@ -16,8 +18,17 @@ const NOT_READY_CHIP = {
   icon: 'bluetooth-off',
 };
 
-export default function ScanTotalRow({ inspection, isScannerReady }) {
+export default function ScanTotalRow({
+  inspection,
+  storeRows,
+  isScannerReady,
+}) {
   const { totalCases, plannedCases } = inspection;
+  // Without this text, a surplus at one store hides a shortage at another.
+  const extraCases =
+    plannedCases === null ? 0 : compareWithPlan(storeRows).extraCases;
+  const extraText =
+    extraCases > 0 ? `${formatCount(extraCases)} over` : undefined;
   return (
     <View style={styles.row}>
       <View style={styles.status}>
@@ -26,9 +37,17 @@ export default function ScanTotalRow({ inspection, isScannerReady }) {
       <View
         accessible
         accessibilityLabel={`Total: ${describeCaseCount(totalCases, plannedCases)}`}
+        aria-valuetext={extraText}
         style={styles.total}
       >
-        <CompactText variant="secondary">Total</CompactText>
+        <View style={styles.caption}>
+          <CompactText variant="secondary">Total</CompactText>
+          {extraText && (
+            <CompactText variant="secondaryBold" color={tones.blue.foreground}>
+              {extraText}
+            </CompactText>
+          )}
+        </View>
         <CaseCount
           cases={totalCases}
           plannedCases={plannedCases}
@@ -49,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   status: { flex: 1 },
+  caption: { alignItems: 'flex-end' },
   total: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
 });

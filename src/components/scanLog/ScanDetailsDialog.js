@@ -31,16 +31,10 @@ export default function ScanDetailsDialog({
           label="Delete scan"
           icon="trash-can-outline"
           variant="danger"
-          focusable={false}
           onPress={onDelete}
         />
       )}
-      <PillButton
-        label="Close"
-        variant="outlined"
-        focusable={false}
-        onPress={onClose}
-      />
+      <PillButton label="Close" variant="outlined" onPress={onClose} />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import { palette } from '../../theme/palette';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme/spacing';
+import { spacing } from '../../theme/spacing';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
-    minHeight: TOUCH_TARGET_SIZE,
   },
   text: { flex: 1 },
   indicator: { pointerEvents: 'none' },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
 import { describePlanDifference } from '../../utils/describeCases';
 import ConfirmationDialog from '../ConfirmationDialog';
-import ErrorMessage from '../ErrorMessage';
 import TextField from '../TextField';
 import ReasonChoice from './ReasonChoice';
 
@@ -31,7 +30,8 @@ export default function DifferenceReasonDialog({
     <ConfirmationDialog
       title="Close with a difference?"
       message={`${describePlanDifference(planDifference)}. Choose the reason.`}
-      confirmLabel="Close"
+      confirmLabel="Close inspection"
+      errorMessage={errorMessage}
       isConfirmDisabled={reason === ''}
       onConfirm={() => onConfirm(reason)}
       onCancel={onCancel}
@@ -56,7 +56,6 @@ export default function DifferenceReasonDialog({
           returnKeyType="done"
         />
       )}
-      <ErrorMessage message={errorMessage} />
     </ConfirmationDialog>
   );
 }

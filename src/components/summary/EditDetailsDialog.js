@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import ConfirmationDialog from '../ConfirmationDialog';
-import ErrorMessage from '../ErrorMessage';
 import InspectionDetailsFields from '../InspectionDetailsFields';
 
 export default function EditDetailsDialog({
@@ -29,6 +28,7 @@ export default function EditDetailsDialog({
     <ConfirmationDialog
       title="Edit date and notes"
       confirmLabel="Save"
+      errorMessage={errorMessage}
       onConfirm={() => onConfirm(details)}
       onCancel={
         details.memo === memo ? onCancel : () => setIsConfirmingCancel(true)
@@ -39,7 +39,6 @@ export default function EditDetailsDialog({
         onChange={setDetails}
         DatePicker={DatePicker}
       />
-      <ErrorMessage message={errorMessage} />
     </ConfirmationDialog>
   );
 }

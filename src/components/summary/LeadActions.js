@@ -18,7 +18,7 @@ export default function LeadActions({
       onPress: onReopen,
     },
     canDeleteInspection(inspection, user) && {
-      label: 'Delete inspection',
+      label: 'Delete',
       icon: 'trash-can-outline',
       onPress: onDelete,
     },
@@ -52,6 +52,6 @@ export default function LeadActions({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
 });

@@ -29,6 +29,5 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingBottom: spacing.sm,
     paddingHorizontal: CARD_PADDING,
-    paddingTop: spacing.xs,
   },
 });

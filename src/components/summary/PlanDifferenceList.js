@@ -1,7 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompactFontScale } from '../../hooks/useCompactFontScale';
-import { CARD_PADDING, spacing } from '../../theme/spacing';
+import { CARD_PADDING, radii, spacing } from '../../theme/spacing';
 import { describePlanDifference } from '../../utils/describeCases';
 import AppText from '../AppText';
 import EmptyState from '../EmptyState';
@@ -44,8 +44,9 @@ export default function PlanDifferenceList({ planDifference }) {
       }
       renderSectionHeader={({ section }) => (
         <CardSegment>
-          <StoreRow storeRow={section.store} codeWidth={codeWidth} />
-          <StoreDifference store={section.store} />
+          <StoreRow storeRow={section.store} codeWidth={codeWidth}>
+            <StoreDifference store={section.store} />
+          </StoreRow>
         </CardSegment>
       )}
       renderItem={({ item }) => (
@@ -53,11 +54,11 @@ export default function PlanDifferenceList({ planDifference }) {
           <AppText style={styles.label}>{item}</AppText>
         </CardSegment>
       )}
-      renderSectionFooter={({ section }) => (
-        <CardSegment isLast={section.store === stores.at(-1)}>
-          <View style={styles.sectionFooter} />
+      ListFooterComponent={
+        <CardSegment isLast>
+          <View style={styles.footer} />
         </CardSegment>
-      )}
+      }
       contentContainerStyle={[
         styles.content,
         { paddingBottom: insets.bottom + spacing.lg },
@@ -71,6 +72,6 @@ export default function PlanDifferenceList({ planDifference }) {
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   header: { gap: spacing.md },
-  label: { paddingHorizontal: CARD_PADDING, paddingTop: spacing.sm },
-  sectionFooter: { height: spacing.md },
+  label: { paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm },
+  footer: { height: radii.card },
 });

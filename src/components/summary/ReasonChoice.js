@@ -11,7 +11,6 @@ export default function ReasonChoice({ label, isSelected, onSelect }) {
     <Touchable
       accessibilityRole="radio"
       aria-checked={isSelected}
-      focusable={false}
       onPress={onSelect}
       style={[surfaces.input, styles.choice, isSelected && styles.selected]}
     >

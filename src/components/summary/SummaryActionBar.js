@@ -28,11 +28,7 @@ export default function SummaryActionBar({
         <PillButton label="Close inspection" onPress={onClose} />
       )}
       {canDiscardInspection(inspection) && (
-        <PillButton
-          label="Discard inspection"
-          variant="danger"
-          onPress={onDiscard}
-        />
+        <PillButton label="Discard" variant="danger" onPress={onDiscard} />
       )}
     </BottomActionBar>
   );

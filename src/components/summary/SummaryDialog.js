@@ -1,6 +1,5 @@
 import { formatQuantity } from '@tallybay/domain';
 import ConfirmationDialog from '../ConfirmationDialog';
-import ErrorMessage from '../ErrorMessage';
 import OpenInspectionDialog from '../OpenInspectionDialog';
 import DifferenceReasonDialog from './DifferenceReasonDialog';
 import EditDetailsDialog from './EditDetailsDialog';
@@ -10,21 +9,21 @@ function getConfirmationProps(actions, inspection) {
   return {
     close: {
       title: `Close with ${casesText}?`,
-      message: 'After this, only a lead can reopen the inspection.',
-      confirmLabel: 'Close',
+      message: 'After this, only a site lead can reopen the inspection.',
+      confirmLabel: 'Close inspection',
       onConfirm: actions.submitClose,
     },
     discard: {
       title: 'Discard this inspection?',
       message: 'It has no counted cases, and nothing will be sent.',
-      confirmLabel: 'Discard',
+      confirmLabel: 'Discard inspection',
       isDestructive: true,
       onConfirm: actions.submitDiscard,
     },
     delete: {
       title: 'Delete this inspection?',
-      message: `Its ${casesText} will not be sent. This can't be undone.`,
-      confirmLabel: 'Delete',
+      message: `Its ${casesText} will not be sent. This can’t be undone.`,
+      confirmLabel: 'Delete inspection',
       isDestructive: true,
       onConfirm: actions.submitDelete,
     },
@@ -73,9 +72,8 @@ export default function SummaryDialog({
   return (
     <ConfirmationDialog
       {...getConfirmationProps(actions, inspection)}
+      errorMessage={failure?.message}
       onCancel={actions.closeDialog}
-    >
-      <ErrorMessage message={failure?.message} />
-    </ConfirmationDialog>
+    />
   );
 }

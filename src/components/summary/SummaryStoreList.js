@@ -21,12 +21,11 @@ export default function SummaryStoreList({ summary, children }) {
     const differingStore = differingStoresById.get(item.id);
     return (
       <CardSegment isLast={index === storeRows.length - 1}>
-        <StoreRow storeRow={item} codeWidth={codeWidth} />
-        {differingStore && (
-          <>
-            <StoreDifference store={differingStore} />
-            <MissingLabelsPreview labels={differingStore.missingLabels} />
-          </>
+        <StoreRow storeRow={item} codeWidth={codeWidth}>
+          {differingStore && <StoreDifference store={differingStore} />}
+        </StoreRow>
+        {item.missingLabels.length > 0 && (
+          <MissingLabelsPreview labels={item.missingLabels} />
         )}
       </CardSegment>
     );

@@ -1,10 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { tones } from '../../theme/palette';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme/spacing';
+import { spacing } from '../../theme/spacing';
 import AppText from '../AppText';
 import PillButton from '../PillButton';
 
+// The `detail` of these failures only repeats their `message`.
+const CODES_WITHOUT_DETAIL = ['connectionLost', 'timeout'];
+
 export default function FailureReason({ failure, canRetry, onRetry }) {
+  const hasDetail =
+    Boolean(failure.detail) && !CODES_WITHOUT_DETAIL.includes(failure.code);
   return (
     <View style={styles.container}>
       <View style={styles.row}>
@@ -19,7 +24,7 @@ export default function FailureReason({ failure, canRetry, onRetry }) {
           style={styles.button}
         />
       </View>
-      {Boolean(failure.detail) && (
+      {hasDetail && (
         <AppText variant="secondary" numberOfLines={4} selectable>
           {failure.detail}
         </AppText>
@@ -32,5 +37,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   message: { flex: 1, fontSize: 15 },
-  button: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 20 },
+  button: { paddingHorizontal: 20 },
 });
