@@ -18,7 +18,8 @@ export function findNativePackages(sourcePaths, platform) {
   const packageNamesByDirectory = new Map(
     sourcePaths
       .map(sourcePath => PACKAGE_PATH_PATTERN.exec(sourcePath))
-      .filter(Boolean),
+      .filter(Boolean)
+      .map(([directory, packageName]) => [directory, packageName]),
   );
   return [...packageNamesByDirectory]
     .filter(([directory]) =>

@@ -13,6 +13,9 @@ const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
 };
+// hermes-compiler's only Linux executable is for x86-64.
+const IS_HERMESC_EMULATED =
+  process.platform === 'linux' && process.arch !== 'x64';
 
 const require = createRequire(import.meta.url);
 
@@ -52,14 +55,17 @@ function compileBytecode(bundlePath) {
   const hermescPath = require.resolve(
     `hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
   );
-  runCommand(hermescPath, [
+  const [command, ...commandArguments] = [
+    ...(IS_HERMESC_EMULATED ? ['qemu-x86_64'] : []),
+    hermescPath,
     '-emit-binary',
     '-O',
     '-w',
     '-out',
     bytecodePath,
     bundlePath,
-  ]);
+  ];
+  runCommand(command, commandArguments);
   return statSync(bytecodePath).size;
 }
 
