@@ -1,14 +1,30 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { PassThrough } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import pg from 'pg';
-import { isExposed, ports, urls } from './addresses.mjs';
+import { isExposed, ports, serverHost, urls } from './addresses.mjs';
 import { databaseUrl } from './databaseUrl.mjs';
 import { queryMaintenanceDatabase } from './maintenanceDatabase.mjs';
 import { seedDatabase } from './seed.mjs';
 import { organization, terminals, users } from './seedData.mjs';
 
 const STARTUP_TIMEOUT_MS = 180000;
+const BUNDLE_TIMEOUT_MS = 900000;
 const POLL_INTERVAL_MS = 250;
+
+async function assertPortIsFree(port) {
+  const server = createServer().listen(port, serverHost);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    throw new Error(
+      `${error.message}\nSet HOST, PORT, ADMIN_PORT, METRO_PORT or PREVIEW_PORT to use another address.`,
+    );
+  }
+  await once(server.close(), 'close');
+}
 
 async function createDatabaseIfMissing() {
   const { database } = new pg.Client(databaseUrl);
@@ -53,21 +69,43 @@ function startProcesses() {
         env,
       },
     ],
-    { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },
+    {
+      killOthersOn: ['success', 'failure'],
+      // Discards the default output; forwardOutput replaces it.
+      outputStream: new PassThrough().resume(),
+    },
   );
 }
 
-async function waitForResponse(url) {
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+function forwardOutput(commands, streamName) {
+  for (const command of commands) {
+    command[streamName].subscribe(chunk =>
+      process[streamName].write(
+        String(chunk).replace(/^(?=.)/gm, `[${command.name}] `),
+      ),
+    );
+  }
+}
+
+/** Resolves to the body of the first response from `url`. */
+async function waitForResponse(url, timeoutMs = STARTUP_TIMEOUT_MS) {
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const response = await fetch(url).catch(() => null);
-    if (response?.ok) {
-      return;
+    if (response) {
+      return response.text();
     }
     // With `ref: false`, polling ends when the child processes have exited.
     await setTimeout(POLL_INTERVAL_MS, null, { ref: false });
   }
-  throw new Error(`${url} did not respond within ${STARTUP_TIMEOUT_MS} ms`);
+  throw new Error(`${url} did not respond within ${timeoutMs} ms`);
+}
+
+// Metro builds on the first request, during which a browser shows a blank page.
+async function buildPreviewBundle() {
+  const html = await waitForResponse(urls.preview);
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await waitForResponse(urls.preview + bundlePath, BUNDLE_TIMEOUT_MS);
 }
 
 function formatLogin({ role = 'admin', loginId, password }) {
@@ -90,9 +128,13 @@ ${[...users, organization.admin].map(formatLogin).join('\n')}
 }
 
 async function startDevelopment() {
+  await Promise.all(Object.values(ports).map(assertPortIsFree));
   await createDatabaseIfMissing();
+  console.log('Starting Tallybay. The first start can take a few minutes.');
   const { commands, result } = startProcesses();
-  result.catch(() => {
+  forwardOutput(commands, 'stderr');
+  result.catch(([{ command, exitCode }]) => {
+    console.error(`[${command.name}] exited with code ${exitCode}`);
     process.exitCode = 1;
   });
   try {
@@ -100,12 +142,17 @@ async function startDevelopment() {
     await seedDatabase({ serverUrl: urls.server, databaseUrl });
     await waitForResponse(urls.admin);
     await waitForResponse(`${urls.metro}/status`);
-    await waitForResponse(`${urls.preview}/status`);
+    await buildPreviewBundle();
   } catch (error) {
     commands.forEach(command => command.kill());
     throw error;
   }
   printInstructions();
+  // Until now, stdout had only startup banners. The preview's repeats the browser console.
+  forwardOutput(
+    commands.filter(({ name }) => name !== 'preview'),
+    'stdout',
+  );
 }
 
 startDevelopment().catch(error => {
