@@ -4,12 +4,12 @@ import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakePdfViewer } from './fakePdfViewer';
 
 /** Creates App's `adapters` prop, and the controls of its three components. */
-export function createFakeDevice({ database, deviceId }) {
+export function createFakeDevice({ database }) {
   const camera = createFakeCamera();
   const datePicker = createFakeDatePicker();
   const pdfViewer = createFakePdfViewer();
   const adapters = {
-    ...createFakeAdapters({ database, deviceId }),
+    ...createFakeAdapters({ database }),
     CameraView: camera.CameraView,
     DatePicker: datePicker.DatePicker,
     PdfView: pdfViewer.PdfView,

@@ -5,8 +5,8 @@ import PreviewPage from './page/PreviewPage';
 import { createPreviewDevice } from './phone/previewDevice';
 
 async function registerPhone() {
-  const { adapters, controls } = await createPreviewDevice();
-  window.deviceControls = controls;
+  const { adapters, readersBySource } = await createPreviewDevice();
+  window.readersBySource = readersBySource;
   registerRootComponent(() => (
     <App adapters={adapters} serverUrl={process.env.EXPO_PUBLIC_SERVER_URL} />
   ));

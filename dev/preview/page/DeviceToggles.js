@@ -8,7 +8,10 @@ const TOGGLE_TITLES = {
 export default function DeviceToggles({ settings, onChange }) {
   return (
     <section>
-      <h2>Device</h2>
+      <div className="row">
+        <h2>Device</h2>
+        <p>Reloading restarts the app and keeps its data.</p>
+      </div>
       <div className="toggles">
         {Object.entries(TOGGLE_TITLES).map(([name, title]) => (
           <button
@@ -21,7 +24,6 @@ export default function DeviceToggles({ settings, onChange }) {
           </button>
         ))}
       </div>
-      <p>Reload the page to restart the app. Its data is kept.</p>
     </section>
   );
 }

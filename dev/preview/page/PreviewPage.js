@@ -15,28 +15,23 @@ export default function PreviewPage() {
     setSettings(nextSettings);
   }
 
-  function scanLabel(reader, label) {
-    const { showLabel, typeLabel } =
-      frameRef.current.contentWindow.deviceControls;
-    if (reader === 'Camera') {
-      showLabel(label);
-    } else {
-      typeLabel(label);
-    }
+  function scanLabel(source, label) {
+    return frameRef.current.contentWindow.readersBySource?.[source](label);
   }
 
   return (
     <main className="preview">
       <PhoneFrame frameRef={frameRef} settings={settings} />
       <aside className="panel">
-        <header>
-          <h1>Tallybay preview</h1>
-          <p>Log in, sync masters, start an inspection, then scan a label.</p>
-        </header>
+        <h1>Tallybay preview</h1>
         <TestLogins />
         {/* A click must not take the focus from the app's scanner input. */}
         <div onMouseDown={event => event.preventDefault()}>
           <SampleLabels onScan={scanLabel} />
+          <section>
+            <h2>3. Finish, close the inspection, then send results</h2>
+            <p>The shipment then appears on the management screen.</p>
+          </section>
           <DeviceToggles settings={settings} onChange={changeSettings} />
         </div>
       </aside>

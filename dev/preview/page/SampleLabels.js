@@ -2,7 +2,7 @@ import { buildSampleLabel } from '@tallybay/domain';
 import { useState } from 'react';
 import { customers } from '../../seedData.mjs';
 
-const READERS = ['Camera', 'Keyboard'];
+const SOURCE_TITLES = { camera: 'Camera', bluetooth: 'Scanner' };
 const STORES_PER_FORMAT = 3;
 const UNKNOWN_STORE = { code: '999', name: 'Unknown store' };
 const UNREADABLE_LABEL = { text: 'TORN-LABEL', symbology: 'code128' };
@@ -24,25 +24,31 @@ function buildNextLabel(labelFormat, storeCode) {
 }
 
 export default function SampleLabels({ onScan }) {
-  const [reader, setReader] = useState(READERS[0]);
+  const [source, setSource] = useState('camera');
   const [lastLabel, setLastLabel] = useState(null);
+  const [isReadMissed, setIsReadMissed] = useState(false);
 
   function scanLabel(label) {
     setLastLabel(label);
-    onScan(reader, label);
+    setIsReadMissed(!onScan(source, label));
   }
 
   return (
     <section>
+      <h2>2. Start an inspection, then scan cases</h2>
       <div className="row">
-        <h2>Scan a new case for a store</h2>
-        {READERS.map(name => (
+        {isReadMissed ? (
+          <p role="alert">Not read. Open Scan, with the camera on.</p>
+        ) : (
+          <p>Click a store code to scan a new case with</p>
+        )}
+        {Object.entries(SOURCE_TITLES).map(([name, title]) => (
           <button
             key={name}
-            aria-pressed={name === reader}
-            onClick={() => setReader(name)}
+            aria-pressed={name === source}
+            onClick={() => setSource(name)}
           >
-            {name}
+            {title}
           </button>
         ))}
       </div>
@@ -62,7 +68,7 @@ export default function SampleLabels({ onScan }) {
         </div>
       ))}
       <div className="row">
-        <span>No customer has store {UNKNOWN_STORE.code}.</span>
+        <p>No customer has store {UNKNOWN_STORE.code}.</p>
         <button disabled={!lastLabel} onClick={() => scanLabel(lastLabel)}>
           Repeat last
         </button>

@@ -62,15 +62,19 @@
 }
 
 .panel p {
-  margin: 4px 0 0;
+  margin: 0;
   color: #595a5c;
+}
+
+.panel p[role='alert'] {
+  color: #a8141c;
 }
 
 .panel section {
   display: grid;
-  gap: 8px;
-  margin-top: 12px;
-  padding: 14px 16px;
+  gap: 6px;
+  margin-top: 10px;
+  padding: 12px 16px;
   border-radius: 12px;
   background: #fff;
 }

@@ -2,7 +2,7 @@
 export function typeLabel({ text }) {
   const input = document.activeElement;
   if (!(input instanceof HTMLInputElement)) {
-    return;
+    return false;
   }
   for (const character of text) {
     input.setRangeText(
@@ -16,4 +16,5 @@ export function typeLabel({ text }) {
   input.dispatchEvent(
     new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }),
   );
+  return true;
 }

@@ -1,3 +1,14 @@
+/* The app's fields show their focus with their own border. */
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 .carton {
   position: absolute;
   inset: 0;

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, createRef } from 'react';
+import { createRef, useImperativeHandle, useState } from 'react';
 import { createFakeCamera } from '../../fakes/fakeCamera';
 import CartonLabel from './CartonLabel';
 
@@ -21,7 +21,7 @@ export function createPreviewCamera() {
 
   function showLabel(label) {
     cartonRef.current?.setLabel(label);
-    fakeCamera.emitRead(label);
+    return fakeCamera.emitRead(label);
   }
 
   return { CameraView, showLabel };

@@ -13,6 +13,7 @@ import { createBrowserStorage } from './browserStorage';
 import DocumentFrame from './DocumentFrame';
 import { typeLabel } from './keyboardWedge';
 import { createPreviewCamera } from './previewCamera';
+import { suppressClickAfterDrag } from './touchEmulation';
 import './phone.css';
 
 // Each browser profile is one device, so it binds one terminal code.
@@ -51,7 +52,10 @@ function simulateAppSwitch() {
   emitChange();
 }
 
-/** Creates App's `adapters` prop for a browser, and the controls that the panel calls. */
+/**
+ * Creates App's `adapters` prop for a browser, and `readersBySource`: functions
+ * that take a label and return whether the app received it.
+ */
 export async function createPreviewDevice() {
   const database = await openBrowserDatabase();
   const pdfExporter = createBrowserPdfExporter();
@@ -75,11 +79,15 @@ export async function createPreviewDevice() {
     PdfView,
   };
 
+  suppressClickAfterDrag();
   blockRequestsWhileOffline();
   applyDeviceSettings(adapters);
   addDeviceSettingsListener(() => {
     applyDeviceSettings(adapters);
     simulateAppSwitch();
   });
-  return { adapters, controls: { showLabel, typeLabel } };
+  return {
+    adapters,
+    readersBySource: { camera: showLabel, bluetooth: typeLabel },
+  };
 }
