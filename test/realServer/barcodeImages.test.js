@@ -11,7 +11,7 @@ import {
   sendResults,
   startInspection,
 } from '../support/appSteps';
-import { queryDatabase } from '../support/queryDatabase.mjs';
+import { queryDatabase, queryStoreCounts } from '../support/queryDatabase.mjs';
 import { getStoreCases, getTotalCases } from '../support/scanSteps';
 import { decodeBarcode, drawBarcode } from './support/barcodeImages';
 import {
@@ -97,7 +97,10 @@ function extractStoreCounts(html) {
   const matches = html.matchAll(
     /<td class="code">(\d+)<.*?<td class="count cases">(\d+)</g,
   );
-  return [...matches].map(([, code, cases]) => ({ code, cases }));
+  return [...matches].map(([, code, cases]) => ({
+    code,
+    cases: Number(cases),
+  }));
 }
 
 test('counts 200 decoded SCM labels equally on Scan, in the quantity list and in PostgreSQL', async () => {
@@ -105,7 +108,7 @@ test('counts 200 decoded SCM labels equally on Scan, in the quantity list and in
   const duplicateScans = caseScans.slice(0, 12).map(buildDuplicateScan);
   const expectedCounts = STORE_CODES.map(code => ({
     code,
-    cases: String(caseScans.filter(scan => scan.storeCode === code).length),
+    cases: caseScans.filter(scan => scan.storeCode === code).length,
   }));
   const warehouse = await createWarehouse(server);
   const customer = await createScmCustomer(warehouse.organization, STORE_CODES);
@@ -131,7 +134,7 @@ test('counts 200 decoded SCM labels equally on Scan, in the quantity list and in
   await renderAllStoreRows();
   expect(getTotalCases()).toHaveTextContent(String(CASE_COUNT));
   for (const { code, cases } of expectedCounts) {
-    expect(getStoreCases(code)).toHaveTextContent(cases);
+    expect(getStoreCases(code)).toHaveTextContent(String(cases));
   }
 
   await closeInspection();
@@ -144,14 +147,7 @@ test('counts 200 decoded SCM labels equally on Scan, in the quantity list and in
   await pressButton('Done');
   await app.setOnline(true);
   await sendResults();
-  expect(
-    await queryDatabase(
-      server.databaseUrl,
-      `SELECT store.code, count(*) AS cases FROM scans
-       JOIN stores store ON store.id = store_id
-       WHERE is_counted GROUP BY store.code ORDER BY store.code`,
-    ),
-  ).toEqual(expectedCounts);
+  expect(await queryStoreCounts(server.databaseUrl)).toEqual(expectedCounts);
   expect(
     await queryDatabase(
       server.databaseUrl,

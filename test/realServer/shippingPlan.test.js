@@ -62,7 +62,7 @@ test('reports a shortage against an imported plan on Scan, on Summary and in the
 
   await pressButton('Close inspection');
   await pressControl('radio', 'Out of stock');
-  await pressButton('Close');
+  await pressButton('Close inspection');
   await pressButton('Done');
   await app.setOnline(true);
   await sendResults();

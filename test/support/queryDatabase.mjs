@@ -10,3 +10,13 @@ export async function queryDatabase(databaseUrl, sql) {
     await client.end();
   }
 }
+
+/** Resolves to `{ code, cases }` for each store that has a counted scan. */
+export function queryStoreCounts(databaseUrl) {
+  return queryDatabase(
+    databaseUrl,
+    `SELECT store.code, count(*)::integer AS cases FROM scans
+     JOIN stores store ON store.id = store_id
+     WHERE is_counted GROUP BY store.code ORDER BY store.code`,
+  );
+}
