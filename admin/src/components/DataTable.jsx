@@ -5,7 +5,7 @@ import classes from './DataTable.module.css';
 function getCellProps({ isNumeric, isActions, isSingleLine, width }) {
   const isEndAligned = isNumeric || isActions;
   return {
-    w: width,
+    w: { xs: width },
     mod: {
       'end-aligned': isEndAligned,
       'single-line': isEndAligned || isSingleLine,
@@ -81,7 +81,11 @@ export default function DataTable({
               onClick={getRowLink && (event => handleRowClick(event, row))}
             >
               {columns.map(column => (
-                <Table.Td key={column.title} {...getCellProps(column)}>
+                <Table.Td
+                  key={column.title}
+                  data-title={column.isActions ? undefined : column.title}
+                  {...getCellProps(column)}
+                >
                   {renderCell(column, row)}
                 </Table.Td>
               ))}

@@ -26,3 +26,43 @@
   --tr-hover-bg: var(--mantine-color-gray-0);
   cursor: pointer;
 }
+
+/* On a phone, a row's cells wrap, each under its column's title. */
+@media (width < 36em) {
+  .scrollArea {
+    thead {
+      display: none;
+    }
+
+    table,
+    tbody {
+      display: block;
+    }
+
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      padding: 0.5rem;
+    }
+
+    tr td {
+      min-width: 33.3%;
+      max-width: 100%;
+      padding: 0.25rem 0.5rem;
+      text-align: start;
+      white-space: normal;
+    }
+
+    [data-title]::before {
+      content: attr(data-title);
+      display: block;
+      color: var(--mantine-color-dimmed);
+      font-size: var(--mantine-font-size-xs);
+    }
+
+    td:not([data-title]) {
+      align-self: end;
+      padding-inline: 0;
+    }
+  }
+}

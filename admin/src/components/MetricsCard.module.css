@@ -7,14 +7,16 @@
 
 .metric {
   display: flex;
-  flex: 1 1 8rem;
+  flex: 1 1 6rem;
   flex-direction: column-reverse;
   justify-content: flex-end;
   padding-inline: var(--mantine-spacing-sm);
   text-align: center;
 
-  & + & {
-    border-inline-start: 1px solid var(--mantine-color-gray-3);
+  @media (width >= 36em) {
+    & + & {
+      border-inline-start: 1px solid var(--mantine-color-gray-3);
+    }
   }
 }
 
@@ -23,4 +25,5 @@
   font-variant-numeric: tabular-nums;
   font-weight: 800;
   line-height: 1.3;
+  white-space: nowrap;
 }

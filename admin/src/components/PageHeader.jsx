@@ -23,7 +23,12 @@ export default function PageHeader({
           fz="sm"
           fw={600}
         >
-          <Group component="span" gap={4}>
+          <Group
+            component="span"
+            gap={4}
+            wrap="nowrap"
+            style={{ overflowWrap: 'anywhere' }}
+          >
             <Icon path={mdiArrowLeft} size={16} />
             {backLink.label}
           </Group>

@@ -5,7 +5,7 @@ export default function TwoLineCell({ detail, children }) {
     <>
       <div>{children}</div>
       {detail && (
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" textWrap="wrap">
           {detail}
         </Text>
       )}

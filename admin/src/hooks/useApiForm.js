@@ -9,12 +9,17 @@ import { showSuccessToast } from '../utils/toasts.js';
  * `errorMessage`. `formOptions` are passed to useForm.
  */
 export function useApiForm({
+  initialValues,
   submitValues,
   successMessage,
   onSuccess,
   ...formOptions
 }) {
-  const form = useForm(formOptions);
+  // RTK Query freezes its data, and useForm's copies keep the read-only properties.
+  const form = useForm({
+    initialValues: structuredClone(initialValues),
+    ...formOptions,
+  });
   const [errorMessage, setErrorMessage] = useState(null);
 
   function showFieldErrors(fieldErrors) {

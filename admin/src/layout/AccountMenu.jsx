@@ -9,7 +9,7 @@ export default function AccountMenu({ session: { organization, admin } }) {
   const [logOut] = useLogOutMutation();
 
   return (
-    <Menu position="bottom-end" width={200} shadow="md">
+    <Menu position="bottom-end" width={200}>
       <Menu.Target>
         <UnstyledButton title="Account menu" miw={0}>
           <Group component="span" gap="sm" wrap="nowrap">

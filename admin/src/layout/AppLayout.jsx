@@ -41,6 +41,7 @@ export default function AppLayout() {
         <Group gap="xs" wrap="nowrap">
           <Burger
             aria-label="Menu"
+            aria-expanded={isSidebarOpen}
             color="white"
             size="sm"
             hiddenFrom="sm"
@@ -54,7 +55,11 @@ export default function AppLayout() {
         </Group>
         <AccountMenu session={session} />
       </AppShell.Header>
-      <AppShell.Navbar aria-label="Main" className={classes.sidebar}>
+      <AppShell.Navbar
+        aria-label="Main"
+        className={classes.sidebar}
+        visibleFrom={isSidebarOpen ? undefined : 'sm'}
+      >
         <SetupLink onClick={sidebar.close} />
         <Sidebar onNavigate={sidebar.close} />
       </AppShell.Navbar>

@@ -45,6 +45,13 @@
   overflow-wrap: anywhere;
 }
 
+/* On a phone, the calendar needs the whole width. */
+.datePresets {
+  @media (width < 36em) {
+    display: none;
+  }
+}
+
 .table {
   font-size: 0.9375rem;
   font-variant-numeric: tabular-nums;

@@ -44,6 +44,7 @@ export const theme = createTheme({
       defaultProps: { size: 'md', radius: 'sm' },
       classNames: { input: classes.choice },
     },
+    DatePickerInput: { classNames: { presetsList: classes.datePresets } },
     Input: {
       defaultProps: { size: 'md' },
       classNames: { input: classes.input, section: classes.inputSection },
@@ -63,6 +64,8 @@ export const theme = createTheme({
       },
       classNames: { content: classes.modalContent, title: classes.modalTitle },
     },
+    // The placeholder is a child that the menu role does not allow.
+    Menu: { defaultProps: { withInitialFocusPlaceholder: false } },
     MultiSelect: { defaultProps: { rightSection: CHEVRON } },
     NumberInput: {
       defaultProps: {

@@ -28,6 +28,7 @@ const NOTES_BY_INSPECTION_STATUS = {
 const COLUMNS = [
   {
     title: 'Shipment',
+    isSingleLine: true,
     renderCell: ({ shipDate, customerName }) => (
       <TwoLineCell detail={customerName}>{formatDate(shipDate)}</TwoLineCell>
     ),

@@ -19,10 +19,10 @@ export default function FileDropzone({ file, hint, onChange }) {
     onChange(null);
   }
 
-  // The copy is previewed and imported, even if `chosenFile` is edited in between.
-  async function copyFile(chosenFile) {
+  // The copy is previewed and imported, even if `selectedFile` is edited in between.
+  async function copyFile(selectedFile) {
     try {
-      onChange(new File([await chosenFile.arrayBuffer()], chosenFile.name));
+      onChange(new File([await selectedFile.arrayBuffer()], selectedFile.name));
       setErrorMessage(null);
     } catch {
       rejectFile(UNREADABLE_FILE_MESSAGE);
@@ -30,13 +30,13 @@ export default function FileDropzone({ file, hint, onChange }) {
   }
 
   function handleChange({ currentTarget: input }) {
-    const [chosenFile] = input.files;
+    const [selectedFile] = input.files;
     // Choosing the same path again, after a correction, must also fire `change`.
     input.value = '';
-    if (chosenFile.size > MAX_IMPORT_FILE_BYTES) {
+    if (selectedFile.size > MAX_IMPORT_FILE_BYTES) {
       rejectFile(OVERSIZED_FILE_MESSAGE);
     } else {
-      copyFile(chosenFile);
+      copyFile(selectedFile);
     }
   }
 

@@ -43,10 +43,10 @@ export default function ImportReview({
   onImported,
   onCancel,
 }) {
-  const [choices, setChoices] = useState({});
+  const [overrides, setOverrides] = useState({});
   const request = useMemo(
-    () => ({ url, file, params: { ...params, ...choices } }),
-    [url, file, params, choices],
+    () => ({ url, file, params: { ...params, ...overrides } }),
+    [url, file, params, overrides],
   );
   const { preview, error, isCurrent, retryPreview } = useImportPreview(request);
   const [importFile, importResult] = useImportFileMutation();
@@ -68,8 +68,8 @@ export default function ImportReview({
         <ReadingControls
           preview={preview}
           fields={fields}
-          choices={choices}
-          onChange={setChoices}
+          overrides={overrides}
+          onChange={setOverrides}
         />
       )}
       {error && <Notice color="red">{getErrorMessage(error)}</Notice>}

@@ -26,11 +26,11 @@ const EXCERPT_COLUMN = {
 const MESSAGE_COLUMN = { title: 'Details', renderCell: row => row.message };
 
 export default function PreviewRows({ counts, rows, valueColumns }) {
-  const [chosenStatus, setChosenStatus] = useState(null);
+  const [selectedStatus, setSelectedStatus] = useState(null);
   const [page, setPage] = useState(1);
   const tabs = STATUSES.filter(tab => counts[tab.status] > 0);
   const { status, title, hasValues } =
-    tabs.find(tab => tab.status === chosenStatus) ?? tabs[0];
+    tabs.find(tab => tab.status === selectedStatus) ?? tabs[0];
   const tabRows = rows.filter(row => row.status === status);
   const columns = [
     ROW_NUMBER_COLUMN,
@@ -38,13 +38,13 @@ export default function PreviewRows({ counts, rows, valueColumns }) {
     ...(tabRows.some(({ message }) => message) ? [MESSAGE_COLUMN] : []),
   ];
 
-  function chooseStatus(nextStatus) {
-    setChosenStatus(nextStatus);
+  function selectStatus(nextStatus) {
+    setSelectedStatus(nextStatus);
     setPage(1);
   }
 
   return (
-    <Tabs value={status} onChange={chooseStatus}>
+    <Tabs value={status} onChange={selectStatus}>
       <Tabs.List aria-label="Preview">
         {tabs.map(tab => (
           <Tabs.Tab key={tab.status} value={tab.status}>

@@ -1,4 +1,5 @@
-import { NativeSelect, SimpleGrid, Text } from '@mantine/core';
+import { NativeSelect, SimpleGrid } from '@mantine/core';
+import Notice from '../../components/Notice.jsx';
 import {
   listColumnOptions,
   listEncodingOptions,
@@ -8,32 +9,32 @@ import {
 const PLACEHOLDER_OPTION = { value: '', label: 'Choose…', disabled: true };
 
 /**
- * Shows how the file was read, and lets the admin correct it. `choices` has
- * only what the admin chose; the server detects the rest. A choice clears the
+ * Shows how the file was read, and lets the admin correct it. `overrides` has
+ * only what the admin chose; the server detects the rest. An override clears the
  * ones that depend on it: sheet or encoding, then header row, then columns.
  */
 export default function ReadingControls({
   preview,
   fields,
-  choices,
+  overrides,
   onChange,
 }) {
   const { encoding, sheetNames, sheet } = preview;
 
-  function getSelectProps(name, detectedValue, data, keptChoices) {
-    const value = String(choices[name] ?? detectedValue ?? '');
+  function getSelectProps(name, detectedValue, data, retainedOverrides) {
+    const value = String(overrides[name] ?? detectedValue ?? '');
     return {
       value,
       data: value ? data : [PLACEHOLDER_OPTION, ...data],
       onChange: event =>
-        onChange({ ...keptChoices, [name]: event.target.value }),
+        onChange({ ...retainedOverrides, [name]: event.target.value }),
       styles: selectStyles,
     };
   }
 
   return (
-    <div>
-      <SimpleGrid minColWidth={190} autoFlow="auto-fit" spacing="xs">
+    <>
+      <SimpleGrid minColWidth={140} autoFlow="auto-fit" spacing="xs">
         {encoding ? (
           <NativeSelect
             label="Encoding"
@@ -57,7 +58,10 @@ export default function ReadingControls({
                 'headerRowNumber',
                 sheet.headerRowNumber,
                 listHeaderRowOptions(sheet.firstRows),
-                { encoding: choices.encoding, sheetName: choices.sheetName },
+                {
+                  encoding: overrides.encoding,
+                  sheetName: overrides.sheetName,
+                },
               )}
             />
             {fields.map(({ name, title }) => (
@@ -68,7 +72,7 @@ export default function ReadingControls({
                   `${name}Column`,
                   sheet.columnNumbers[name],
                   listColumnOptions(sheet.columns),
-                  choices,
+                  overrides,
                 )}
               />
             ))}
@@ -76,14 +80,12 @@ export default function ReadingControls({
         )}
       </SimpleGrid>
       {sheet?.encodingSample && (
-        <Text size="sm" c="dimmed" mt={6}>
-          Choose another encoding if this text looks wrong:{' '}
-          <Text span inherit fw={700} c="navy">
-            {sheet.encodingSample}
-          </Text>
-        </Text>
+        <Notice color="blue" title={sheet.encodingSample}>
+          If these characters from your file look wrong, choose another
+          encoding.
+        </Notice>
       )}
-    </div>
+    </>
   );
 }
 

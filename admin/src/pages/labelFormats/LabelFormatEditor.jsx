@@ -67,7 +67,7 @@ export default function LabelFormatEditor({ labelFormat, masters }) {
             <FormatIdentityFields form={form} />
             <SampleLabelInput form={form} isNewFormat={!labelFormat} />
             <FieldSelector form={form} />
-            <SimpleGrid cols={{ base: 2, md: 4 }} spacing="xs">
+            <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }} spacing="xs">
               <NumberInput
                 label="Length"
                 placeholder="Any"

@@ -20,7 +20,7 @@ export default function ExportMenu({ filters }) {
   }
 
   return (
-    <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end">
       <Menu.Target>
         <Button leftSection={<Icon path={mdiTrayArrowDown} />}>Export</Button>
       </Menu.Target>
