@@ -1,20 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
-import { registerOrganization } from '../../../dev/managementClient.mjs';
+import { createOrganization } from '../../../server/test/support/builders.js';
+import { createWarehouse } from '../../../server/test/support/inspections.js';
 import { launchChromium } from '../../../test/support/chromium.mjs';
 import { startServerProcess } from '../../../test/support/serverProcess.mjs';
 import { createTemporaryDatabase } from '../../../test/support/temporaryDatabase.mjs';
 
 const ACTION_TIMEOUT_MS = 60000;
 const HTTP_ERROR_MESSAGE = /^Failed to load resource: .* status of (\d+)/;
+const DESKTOP_VIEWPORT = { width: 1360, height: 760 };
+export const PHONE_VIEWPORT = { width: 360, height: 740 };
 
-export const TEST_ADMIN = {
-  loginId: 'manager',
-  displayName: 'Shipping Manager',
-  password: 'admin-test-password',
-};
-
-// Returns the errors logged so far, less the HTTP errors in `allowedStatuses`.
+// Returns a function that lists the logged errors, except HTTP errors in `allowedStatuses`.
 function recordConsoleErrors(page, allowedStatuses) {
   const messages = [];
   page.on('pageerror', error => messages.push(String(error.stack)));
@@ -29,15 +26,24 @@ function recordConsoleErrors(page, allowedStatuses) {
     );
 }
 
+async function resetPage(page) {
+  await page.removeAllListeners();
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().clearCookies();
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+}
+
 /**
  * Starts an empty database, the production build and Chromium for one test
  * file. `environment` has additional server settings.
  */
-export function setUpBrowserTests({ environment } = {}) {
+export function setUpBrowserTests({ environment, deviceScaleFactor } = {}) {
   let database;
   let server;
   let browser;
-  let organizationCount = 0;
+  // The tests share one page, so Chromium compiles the scripts once.
+  let page;
 
   before(async () => {
     database = await createTemporaryDatabase();
@@ -47,6 +53,15 @@ export function setUpBrowserTests({ environment } = {}) {
       isProductionBuild: true,
     });
     browser = await launchChromium();
+    page = await browser.newPage({
+      baseURL: server.serverUrl,
+      viewport: DESKTOP_VIEWPORT,
+      deviceScaleFactor,
+      reducedMotion: 'reduce',
+      // West of UTC, a shipDate that is parsed as UTC shows the previous day.
+      timezoneId: 'America/Los_Angeles',
+    });
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   });
 
   after(async () => {
@@ -55,19 +70,12 @@ export function setUpBrowserTests({ environment } = {}) {
     await database?.dropDatabase();
   });
 
-  /** Opens a logged-out page. A console error fails the test when it ends. */
-  async function openAnonymousSession(testContext) {
-    const browserContext = await browser.newContext({
-      baseURL: server.serverUrl,
-      viewport: { width: 1360, height: 760 },
-      reducedMotion: 'reduce',
-    });
-    browserContext.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    const page = await browserContext.newPage();
+  /** Returns a logged-out page. A console error fails the test when it ends. */
+  function openAnonymousSession(testContext) {
     const allowedStatuses = new Set();
     const listConsoleErrors = recordConsoleErrors(page, allowedStatuses);
     testContext.after(async () => {
-      await browserContext.close();
+      await resetPage(page);
       assert.deepEqual(listConsoleErrors(), []);
     });
     return {
@@ -78,22 +86,28 @@ export function setUpBrowserTests({ environment } = {}) {
     };
   }
 
-  /** Opens a page that is logged in as the admin of a new organization. */
-  async function openAdminSession(testContext) {
-    const session = await openAnonymousSession(testContext);
-    organizationCount += 1;
-    const orgCode = `DOCK${organizationCount}`;
-    const { cookie, sendRequest } = await registerOrganization(
-      server.serverUrl,
-      { code: orgCode, name: 'North Dock Logistics', admin: TEST_ADMIN },
-    );
+  function setSessionCookie({ cookie }) {
     const [name, value] = cookie.split('=');
     const domain = new URL(server.serverUrl).hostname;
-    await session.page
-      .context()
-      .addCookies([{ name, value, domain, path: '/api' }]);
-    return { ...session, orgCode, sendRequest };
+    return page.context().addCookies([{ name, value, domain, path: '/api' }]);
   }
 
-  return { openAnonymousSession, openAdminSession };
+  /** Returns a page that is logged in to a new, empty `organization`. */
+  async function openAdminSession(testContext, organizationOverrides) {
+    const organization = await createOrganization(
+      server,
+      organizationOverrides,
+    );
+    await setSessionCookie(organization);
+    return { ...openAnonymousSession(testContext), organization };
+  }
+
+  /** Like openAdminSession, with the masters and terminal of createWarehouse. */
+  async function openWarehouseSession(testContext, customerOverrides) {
+    const warehouse = await createWarehouse(server, customerOverrides);
+    await setSessionCookie(warehouse.organization);
+    return { ...openAnonymousSession(testContext), ...warehouse };
+  }
+
+  return { openAnonymousSession, openAdminSession, openWarehouseSession };
 }

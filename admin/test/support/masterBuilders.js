@@ -1,5 +1,15 @@
+import {
+  createCustomer,
+  createLabelFormat,
+  createStore,
+} from '../../../server/test/support/builders.js';
+import { importPlan } from '../../../server/test/support/imports.js';
+import { SHIP_DATE } from '../../../server/test/support/inspections.js';
+
 export const SAMPLE_LABEL = '51234001212345600004700100';
-export const USER_PASSWORD = 'user-test-password';
+
+// The stores of the plan-counts.csv and plan-labels.csv fixtures.
+export const PLAN_STORE_CODES = ['0008', '0012', '0013', '0021'];
 
 const SCM_FORMAT = {
   name: 'Maple Foods SCM label',
@@ -20,25 +30,17 @@ const DEFAULT_STORES = [
 ];
 
 /** By default, the format reads SAMPLE_LABEL as a case for store 0012. */
-export function createLabelFormat({ sendRequest }, overrides) {
-  return sendRequest('POST', '/api/label-formats', {
-    ...SCM_FORMAT,
-    ...overrides,
-  });
+export function createScmFormat({ organization }, overrides) {
+  return createLabelFormat(organization, { ...SCM_FORMAT, ...overrides });
 }
 
-export async function createCustomer(
-  { sendRequest },
-  { name = 'Maple Foods', stores = DEFAULT_STORES, ...overrides } = {},
+export async function createCustomerWithNamedStores(
+  { organization },
+  { stores = DEFAULT_STORES, ...overrides } = {},
 ) {
-  const code = name.split(' ')[0].toUpperCase();
-  const customer = await sendRequest('POST', '/api/customers', {
-    code,
-    name,
-    ...overrides,
-  });
+  const customer = await createCustomer(organization, overrides);
   for (const store of stores) {
-    await sendRequest('POST', `/api/customers/${customer.id}/stores`, store);
+    await createStore(organization, customer, store);
   }
   return customer;
 }
@@ -47,31 +49,16 @@ export async function createCustomerWithFormat(
   session,
   { format, ...overrides } = {},
 ) {
-  const labelFormat = await createLabelFormat(session, format);
-  const customer = await createCustomer(session, {
+  const labelFormat = await createScmFormat(session, format);
+  const customer = await createCustomerWithNamedStores(session, {
     labelFormatIds: [labelFormat.id],
     ...overrides,
   });
   return { customer, labelFormat };
 }
 
-export function createDocumentSetting({ sendRequest }) {
-  return sendRequest('POST', '/api/document-settings', {
-    title: 'Delivery note',
-    layout: 'combined',
-    paper: 'A4',
-  });
-}
-
-export function createTerminal({ sendRequest }, name = 'Dock 2') {
-  return sendRequest('POST', '/api/terminals', { name });
-}
-
-export function createUser({ sendRequest }) {
-  return sendRequest('POST', '/api/users', {
-    loginId: 'op-014',
-    displayName: 'Dock Operator',
-    role: 'operator',
-    password: USER_PASSWORD,
-  });
+/** Imports the file `content` as the plan of `customer` for SHIP_DATE, and returns the plan. */
+export async function createPlan({ organization, customer }, content) {
+  const { plan } = await importPlan(organization, customer, SHIP_DATE, content);
+  return plan;
 }
