@@ -5,7 +5,6 @@ export function createFakeDatePicker() {
   const { FakeView, getProps } = createFakeView('date-picker');
   return {
     DatePicker: FakeView,
-    getProps,
     selectDate: localDate => getProps().onChange(localDate),
   };
 }

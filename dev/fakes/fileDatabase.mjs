@@ -6,7 +6,31 @@ function openConnection(filePath) {
   // node-sqlite3-wasm supports WAL only with an exclusive lock. It also enables
   // foreign_keys by default, which expo-sqlite doesn't.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF');
-  return connection;
+  const statementsBySql = new Map();
+
+  // Statements are prepared once, as in the phone's adapter.
+  function executeStatement(methodName, sql, parameters) {
+    const statement = statementsBySql.get(sql) ?? connection.prepare(sql);
+    statementsBySql.set(sql, statement);
+    try {
+      return statement[methodName](parameters);
+    } catch (error) {
+      // node-sqlite3-wasm can't execute a statement again after an error.
+      statementsBySql.delete(sql);
+      statement.finalize();
+      throw error;
+    }
+  }
+
+  return {
+    exec: sql => connection.exec(sql),
+    all: (sql, parameters) => executeStatement('all', sql, parameters),
+    run: (sql, parameters) => executeStatement('run', sql, parameters),
+    close() {
+      statementsBySql.forEach(statement => statement.finalize());
+      connection.close();
+    },
+  };
 }
 
 /** Creates a `database` adapter that opens the SQLite file `filePath` on first use. */

@@ -4,6 +4,7 @@ import { defaultDatabaseDirectory, openDatabaseSync } from 'expo-sqlite';
 const DATABASE_NAME = 'tallybay.db';
 
 let connection = null;
+const statementsBySql = new Map();
 
 // Opening on first use lets App catch a failure and show it.
 function getConnection() {
@@ -17,11 +18,24 @@ function getConnection() {
   return connection;
 }
 
+// Compiling a scan's statements takes longer than executing them. Every `sql`
+// is a constant, so the Map stays small and no statement is finalized.
+function executeStatement(sql, parameters = []) {
+  if (!statementsBySql.has(sql)) {
+    statementsBySql.set(sql, getConnection().prepareSync(sql));
+  }
+  const result = statementsBySql.get(sql).executeSync(parameters);
+  // A cursor that isn't read to its end would keep its transaction open.
+  const rows = result.getAllSync();
+  const { changes, lastInsertRowId } = result;
+  return { rows, changes, lastInsertRowId };
+}
+
 export const database = {
   execSync: sql => getConnection().execSync(sql),
-  runSync: (sql, parameters) => getConnection().runSync(sql, parameters),
+  runSync: executeStatement,
   getFirstSync: (sql, parameters) =>
-    getConnection().getFirstSync(sql, parameters),
-  getAllSync: (sql, parameters) => getConnection().getAllSync(sql, parameters),
+    executeStatement(sql, parameters).rows[0] ?? null,
+  getAllSync: (sql, parameters) => executeStatement(sql, parameters).rows,
   withTransactionSync: task => getConnection().withTransactionSync(task),
 };

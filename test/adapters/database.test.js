@@ -45,14 +45,42 @@ test('excludes the database directory from iCloud backup', () => {
   });
 });
 
+function loadAdapterWithRows(rows) {
+  const executeSync = jest.fn(() => ({ changes: 1, getAllSync: () => rows }));
+  const prepareSync = jest.fn(() => ({ executeSync }));
+  return { ...loadAdapter({ prepareSync }), prepareSync, executeSync };
+}
+
+test.each(['runSync', 'getFirstSync', 'getAllSync'])(
+  '%s prepares a statement once, and binds the parameters of each call',
+  methodName => {
+    const { database, prepareSync, executeSync } = loadAdapterWithRows([]);
+    database[methodName]('SELECT ?', ['a']);
+    database[methodName]('SELECT ?', ['b']);
+    expect(prepareSync.mock.calls).toEqual([['SELECT ?']]);
+    expect(executeSync.mock.calls).toEqual([[['a']], [['b']]]);
+  },
+);
+
 test.each([
-  ['runSync', ['DELETE FROM scans WHERE id = ?', ['a']]],
-  ['getFirstSync', ['SELECT $id', { $id: 'a' }]],
-  ['getAllSync', ['SELECT ?', ['a']]],
-  ['withTransactionSync', [() => {}]],
-])('forwards %s to the connection', (methodName, callArguments) => {
-  const connection = { [methodName]: jest.fn(() => 'result') };
-  const { database } = loadAdapter(connection);
-  expect(database[methodName](...callArguments)).toBe('result');
-  expect(connection[methodName]).toHaveBeenCalledWith(...callArguments);
+  [[{ id: 'a' }, { id: 'b' }], { id: 'a' }],
+  [[], null],
+])('getFirstSync reads the rows %j and returns %j', (rows, expectedRow) => {
+  const { database } = loadAdapterWithRows(rows);
+  expect(database.getFirstSync('SELECT id FROM stores')).toEqual(expectedRow);
+});
+
+test('runSync reads the cursor to its end and returns the change count', () => {
+  const { database } = loadAdapterWithRows([{ id: 'a' }]);
+  expect(database.runSync('DELETE FROM scans RETURNING id')).toMatchObject({
+    changes: 1,
+    rows: [{ id: 'a' }],
+  });
+});
+
+test('runs a transaction on the connection', () => {
+  const { database } = loadAdapter({ withTransactionSync: task => task() });
+  const task = jest.fn();
+  database.withTransactionSync(task);
+  expect(task).toHaveBeenCalledTimes(1);
 });
