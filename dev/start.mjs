@@ -148,7 +148,8 @@ async function startDevelopment() {
     throw error;
   }
   printInstructions();
-  // Until now, stdout had only startup banners. The preview's repeats the browser console.
+  // Earlier stdout has only startup banners, and the preview's stdout is a copy
+  // of the browser console.
   forwardOutput(
     commands.filter(({ name }) => name !== 'preview'),
     'stdout',
