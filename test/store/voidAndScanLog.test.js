@@ -39,8 +39,20 @@ describe('undoLastScan', () => {
     expect(inspection.getBanner()).toEqual({
       kind: 'undone',
       title: 'Undone',
-      detail: '013 Hilltop, case 000001',
+      detail: 'Case 000001, 013 Hilltop',
       cases: 0,
+    });
+  });
+
+  test('vibrates without a tone', async () => {
+    const phone = await createSyncedPhone();
+    const inspection = createOpenInspection(phone, { labels: ['MF012000001'] });
+
+    phone.dispatchOrThrow(undoLastScan(inspection.id));
+
+    expect(phone.adapters.scanFeedback).toMatchObject({
+      tones: ['ok'],
+      vibrations: ['ok', 'warning'],
     });
   });
 

@@ -26,7 +26,7 @@ export function buildUndoBanner(storeRow, serial) {
   return {
     kind: 'undone',
     title: 'Undone',
-    detail: `${storeRow.code} ${storeRow.name}, case ${serial}`,
+    detail: `Case ${serial}, ${storeRow.code} ${storeRow.name}`,
     cases: storeRow.cases,
   };
 }

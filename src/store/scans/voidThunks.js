@@ -51,10 +51,15 @@ export const voidScan = defineThunk((context, scanKey) => {
 });
 
 export const undoLastScan = defineThunk(
-  ({ database, dispatch }, inspectionId) => {
+  ({ database, dispatch, scanFeedback }, inspectionId) => {
     const scan = findLastCountedScan(database, inspectionId);
     refuseUnless(scan, 'nothingToUndo');
     const { sequenceNumber } = scan;
-    return dispatch(voidScan({ inspectionId, sequenceNumber }));
+    const outcome = dispatch(voidScan({ inspectionId, sequenceNumber }));
+    if (!outcome.failure) {
+      // An accidental touch must not lower a count unnoticed.
+      scanFeedback.triggerVibration('warning');
+    }
+    return outcome;
   },
 );
