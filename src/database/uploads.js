@@ -25,16 +25,20 @@ export function listUnsentItems(database) {
   }));
 }
 
+// One JSON string leaves native code several times faster than 5,000 rows do.
 function listUploadScans(database, inspectionId) {
-  const rows = database.getAllSync(
-    `SELECT id, sequence_number AS sequenceNumber, raw,
-            label_format_id AS labelFormatId, store_id AS storeId, serial,
-            result, void, source, scanned_at AS scannedAt, user_id AS userId,
-            voided_at AS voidedAt, voided_by_user_id AS voidedByUserId
-     FROM scans WHERE inspection_id = ? ORDER BY sequence_number`,
+  const { scansJson } = database.getFirstSync(
+    `SELECT json_group_array(json_object(
+       'id', id, 'sequenceNumber', sequence_number, 'raw', raw,
+       'labelFormatId', label_format_id, 'storeId', store_id, 'serial', serial,
+       'result', result, 'void', json(iif(void, 'true', 'false')),
+       'source', source, 'scannedAt', scanned_at, 'userId', user_id,
+       'voidedAt', voided_at, 'voidedByUserId', voided_by_user_id
+     ) ORDER BY sequence_number) AS scansJson
+     FROM scans WHERE inspection_id = ?`,
     [inspectionId],
   );
-  return rows.map(row => ({ ...row, void: Boolean(row.void) }));
+  return JSON.parse(scansJson);
 }
 
 /** Builds the request body for a closed `inspection`, void scans included. */

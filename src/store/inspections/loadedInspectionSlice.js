@@ -3,6 +3,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
 const initialState = {
   inspection: null,
   storeRows: [],
+  rowIndexesByStoreId: {},
   banner: null,
   lastScannedStoreId: null,
 };
@@ -28,6 +29,9 @@ export const loadedInspectionSlice = createSlice({
         ...(keepsLastScan ? state : initialState),
         inspection,
         storeRows,
+        rowIndexesByStoreId: Object.fromEntries(
+          storeRows.map((row, index) => [row.id, index]),
+        ),
       };
     },
     inspectionUnloaded: () => initialState,
@@ -41,10 +45,7 @@ export const loadedInspectionSlice = createSlice({
       state.inspection = { ...original(state.inspection), ...totals };
       state.banner = banner;
       if (storeRow) {
-        // Searching the draft would create a proxy for every row.
-        const rowIndex = original(state.storeRows).findIndex(
-          ({ id }) => id === storeRow.id,
-        );
+        const rowIndex = state.rowIndexesByStoreId[storeRow.id];
         state.storeRows[rowIndex] = storeRow;
         state.lastScannedStoreId = storeRow.id;
       }
