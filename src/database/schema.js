@@ -8,9 +8,11 @@ const MIGRATIONS = [initialSchema, shippingPlans];
 /** Sets the connection's durability settings and applies pending migrations. */
 export function initializeDatabase(database) {
   // With synchronous = NORMAL, a power loss can undo a commit after its OK tone.
+  // iOS can reorder a checkpoint's writes unless checkpoint_fullfsync is on.
   database.execSync(`
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
+    PRAGMA checkpoint_fullfsync = ON;
     PRAGMA foreign_keys = ON;
   `);
 
@@ -47,4 +49,9 @@ export function eraseDatabase(database) {
       INSERT INTO sync_state (singleton) VALUES (1);
     `),
   );
+}
+
+/** Deleted rows stay in the database and WAL files, and keep their size, until this runs. */
+export function compactDatabase(database) {
+  database.execSync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
 }

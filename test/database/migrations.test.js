@@ -23,9 +23,15 @@ test('uses WAL, synchronous = FULL and foreign keys after a restart', async () =
 
   expect(
     phone.database.getFirstSync(
-      'SELECT * FROM pragma_journal_mode, pragma_synchronous, pragma_foreign_keys',
+      `SELECT * FROM pragma_journal_mode, pragma_synchronous,
+                     pragma_checkpoint_fullfsync, pragma_foreign_keys`,
     ),
-  ).toEqual({ journal_mode: 'wal', synchronous: 2, foreign_keys: 1 });
+  ).toEqual({
+    journal_mode: 'wal',
+    synchronous: 2,
+    checkpoint_fullfsync: 1,
+    foreign_keys: 1,
+  });
 });
 
 test('keeps every row of a database from before shipping plans', async () => {

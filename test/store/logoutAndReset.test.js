@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import {
+  closeInspection,
   deleteInspection,
   logIn,
   logOut,
@@ -13,6 +15,7 @@ import {
   sendResults,
   syncMasters,
   updateSettings,
+  voidScan,
 } from '../../src/store';
 import { readAllTables } from '../database/support/databaseContents';
 import {
@@ -90,6 +93,26 @@ describe('a 401', () => {
     },
   );
 
+  test('lets another user continue the open inspection, and records who scanned and voided', async () => {
+    const phone = await createSyncedPhone();
+    const inspection = createOpenInspection(phone, { labels: ['MF012000001'] });
+    const inspectionId = inspection.id;
+    phone.server.revokeTokens();
+    await phone.dispatch(syncMasters());
+
+    await phone.dispatchOrThrow(logIn(phone.getCredentials('lead')));
+    inspection.scanLabel('MF012000002');
+    phone.dispatchOrThrow(voidScan({ inspectionId, sequenceNumber: 1 }));
+    phone.dispatchOrThrow(closeInspection({ inspectionId }));
+    await phone.dispatchOrThrow(sendResults());
+
+    const { operator, lead } = phone.users;
+    expect(phone.server.listInspections()[0].scans).toMatchObject([
+      { userId: operator.id, voidedByUserId: lead.id },
+      { userId: lead.id, voidedByUserId: null },
+    ]);
+  });
+
   test('for the token of an earlier session does not end the current one', async () => {
     const phone = await createSyncedPhone();
     const releaseRequest = holdNextRequest(phone, { refusal: 401 });
@@ -121,6 +144,21 @@ describe('resetTerminal', () => {
     expect(phone.select(selectHome).todayInspections).toEqual([]);
     expect(phone.select(selectMasters).lastMasterSyncAt).toBeNull();
     expect(phone.select(selectSettings).defaultPaper).toBe('A4');
+  });
+
+  test('leaves no label text in the database files', async () => {
+    const phone = await createSyncedPhone({ role: 'lead' });
+    createClosedInspection(phone, { labels: ['MF012000001'] });
+    await phone.dispatchOrThrow(sendResults());
+
+    await phone.dispatchOrThrow(resetTerminal());
+
+    const filePaths = [phone.databasePath, `${phone.databasePath}-wal`];
+    expect(
+      filePaths.filter(filePath =>
+        readFileSync(filePath).includes('MF012000001'),
+      ),
+    ).toEqual([]);
   });
 
   test('is followed by a full master sync', async () => {

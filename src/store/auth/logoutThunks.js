@@ -1,5 +1,5 @@
 import { listOpenInspections } from '../../database/inspections';
-import { eraseDatabase } from '../../database/schema';
+import { compactDatabase, eraseDatabase } from '../../database/schema';
 import { listUnsentItems } from '../../database/uploads';
 import { defineAsyncThunk } from '../defineThunk';
 import { RefusalError } from '../failures';
@@ -44,4 +44,5 @@ export const resetTerminal = defineAsyncThunk(async context => {
   refreshInspections(context);
   await eraseSessionAndCredentials(context);
   await eraseSettings(context);
+  compactDatabase(database);
 });
