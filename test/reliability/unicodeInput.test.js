@@ -1,4 +1,9 @@
-import { sanitizeText } from '@tallybay/domain';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_SCANS_PER_INSPECTION,
+  MAX_SERIAL_LENGTH,
+  sanitizeText,
+} from '@tallybay/domain';
 import fc from 'fast-check';
 import {
   changeRecord,
@@ -14,6 +19,7 @@ import {
 import {
   createClosedInspection,
   createOpenInspection,
+  fillWithDuplicates,
 } from '../store/support/phoneBuilders';
 import {
   createWarehouse,
@@ -166,3 +172,23 @@ test('no serial, memo or store name adds an element to the quantity list', () =>
     expect(html).not.toMatch(/<(q|img)\b/);
     expect(html.match(/&lt;q&gt;/g)).toHaveLength(3);
   }));
+
+test('a full inspection of the longest labels in three-byte characters is sent', async () => {
+  const warehouse = await createWarehouse(server);
+  const { organization, labelFormat } = warehouse;
+  await changeRecord(organization, `/api/label-formats/${labelFormat.id}`, {
+    length: MAX_LABEL_LENGTH,
+    serialLength: MAX_SERIAL_LENGTH,
+  });
+  await withSyncedPhone(server.serverUrl, warehouse, async phone => {
+    const inspection = createOpenInspection(phone, {
+      labels: ['HD0012'.padEnd(MAX_LABEL_LENGTH, '箱')],
+    });
+    fillWithDuplicates(phone, inspection, MAX_SCANS_PER_INSPECTION);
+    phone.dispatchOrThrow(closeInspection({ inspectionId: inspection.id }));
+
+    const outcome = await phone.dispatch(sendResults());
+
+    expect(outcome).toEqual({ sentCount: 1, failedCount: 0 });
+  });
+});

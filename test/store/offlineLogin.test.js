@@ -1,6 +1,6 @@
 import { logIn, logOut, selectUser, watchNetworkStatus } from '../../src/store';
 import { setSystemClock } from '../support/systemClock';
-import { createLoggedOutPhone } from './support/phoneBuilders';
+import { createLoggedOutPhone, holdNextRequest } from './support/phoneBuilders';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -26,6 +26,20 @@ test.each([
 
   expect(outcome).toEqual({ isOffline: true });
   expect(phone.select(selectUser).loginId).toBe('op-014');
+});
+
+test('logs in offline after a timeout', async () => {
+  const phone = await createLoggedOutPhone();
+  holdNextRequest(phone);
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+
+  const outcomePromise = phone.dispatch(logIn(phone.getCredentials()));
+  await jest.advanceTimersByTimeAsync(15000);
+
+  expect(await outcomePromise).toEqual({ isOffline: true });
 });
 
 test.each([

@@ -12,21 +12,12 @@ import {
   createClosedInspection,
   createOpenInspection,
   createSyncedPhone,
+  fillWithDuplicates,
 } from './support/phoneBuilders';
 
-// One counted case, and copies of it as duplicates up to one below the limit.
 function createAlmostFullInspection(phone) {
   const inspection = createOpenInspection(phone, { labels: ['MF012000001'] });
-  phone.database.runSync(
-    `WITH RECURSIVE numbers (value) AS (
-       SELECT 2 UNION ALL SELECT value + 1 FROM numbers WHERE value < ?)
-     INSERT INTO scans (inspection_id, sequence_number, id, raw, raw_key,
-                        result, source, user_id, scanned_at)
-     SELECT inspection_id, value, value, raw, raw_key,
-            'duplicate', source, user_id, scanned_at
-     FROM scans, numbers`,
-    [MAX_SCANS_PER_INSPECTION - 1],
-  );
+  fillWithDuplicates(phone, inspection, MAX_SCANS_PER_INSPECTION - 1);
   return inspection;
 }
 

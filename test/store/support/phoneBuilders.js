@@ -113,6 +113,22 @@ export function createClosedInspection(phone, options) {
   return inspection;
 }
 
+/** Copies the only scan of `inspection` as duplicates, up to `scanCount` records. */
+export function fillWithDuplicates(phone, inspection, scanCount) {
+  phone.database.runSync(
+    `WITH RECURSIVE numbers (value) AS (
+       SELECT 2 UNION ALL SELECT value + 1 FROM numbers WHERE value < ?)
+     INSERT INTO scans (inspection_id, sequence_number, id, raw, raw_key,
+                        label_format_id, store_id, serial, result, source,
+                        user_id, scanned_at)
+     SELECT inspection_id, value, format('%08d%s', value, substr(id, 9)), raw,
+            raw_key, label_format_id, store_id, serial, 'duplicate', source,
+            user_id, scanned_at
+     FROM scans, numbers WHERE inspection_id = ?`,
+    [scanCount, inspection.id],
+  );
+}
+
 /** Holds the server's next request until the returned function is called. */
 export function holdNextRequest(phone, switches) {
   let releaseRequest;
