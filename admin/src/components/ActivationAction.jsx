@@ -2,12 +2,12 @@ import { useSaveRecordMutation } from '../api/collectionsApi.js';
 import ConfirmationDialog from './ConfirmationDialog.jsx';
 import RowAction from './RowAction.jsx';
 
-/** Deactivates `record` after explaining the `consequence`, or reactivates it. */
+/** Deactivates `record` after showing `deactivationWarning`, or reactivates it. */
 export default function ActivationAction({
   collection,
   record: { id, active },
   recordName,
-  consequence,
+  deactivationWarning,
 }) {
   const [saveRecord] = useSaveRecordMutation();
   const label = active ? 'Deactivate' : 'Reactivate';
@@ -29,7 +29,7 @@ export default function ActivationAction({
           onClose={onClose}
         >
           {active
-            ? `${consequence} Past results are kept, and you can reactivate at any time.`
+            ? `${deactivationWarning} Past results are kept, and you can reactivate at any time.`
             : `${recordName} will be active again, with the same settings.`}
         </ConfirmationDialog>
       )}

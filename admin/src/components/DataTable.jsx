@@ -2,10 +2,9 @@ import { Anchor, Table, VisuallyHidden } from '@mantine/core';
 import { Link, useNavigate } from 'react-router';
 import classes from './DataTable.module.css';
 
-function getCellProps({ isNumeric, isActions, isSingleLine, width }) {
+function getCellProps({ isNumeric, isActions, isSingleLine }) {
   const isEndAligned = isNumeric || isActions;
   return {
-    w: { xs: width },
     mod: {
       'end-aligned': isEndAligned,
       'single-line': isEndAligned || isSingleLine,
@@ -62,6 +61,7 @@ export default function DataTable({
               <Table.Th
                 key={column.title}
                 scope="col"
+                w={column.width}
                 {...getCellProps(column)}
               >
                 {column.isActions ? (

@@ -27,9 +27,9 @@
   cursor: pointer;
 }
 
-/* On a phone, a row's cells wrap, each under its column's title. */
+/* On a phone, a row of four or more cells wraps, each under its column's title. */
 @media (width < 36em) {
-  .scrollArea {
+  .scrollArea:has(th:nth-child(4)) {
     thead {
       display: none;
     }
@@ -42,7 +42,7 @@
     tr {
       display: flex;
       flex-wrap: wrap;
-      padding: 0.5rem;
+      padding: 0.5rem 0.75rem;
     }
 
     tr td {

@@ -28,7 +28,7 @@ function renderActions(customer) {
         collection="customers"
         record={customer}
         recordName={customer.name}
-        consequence="After their next sync, terminals won’t offer this customer for new inspections."
+        deactivationWarning="After their next sync, terminals won’t offer this customer for new inspections."
       />
     </>
   );

@@ -36,7 +36,7 @@ export default function StoreTable({ collection }) {
           collection={collection}
           record={store}
           recordName={recordName}
-          consequence="After their next sync, terminals will show “Unknown store” for its labels in new inspections."
+          deactivationWarning="After their next sync, terminals will show “Unknown store” for its labels in new inspections."
         />
       </>
     );

@@ -45,7 +45,7 @@ export default function DocumentSettingsPage() {
             collection="document-settings"
             record={setting}
             recordName={setting.title}
-            consequence="After their next sync, terminals will print the standard quantity list for its customers."
+            deactivationWarning="After their next sync, terminals will print the standard quantity list for its customers."
           />
         )}
         emptyState={

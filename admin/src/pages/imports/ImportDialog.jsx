@@ -23,7 +23,7 @@ export default function ImportDialog({
   children,
   ...reviewProps
 }) {
-  // A new key discards the column overrides that were made for the previous file.
+  // A new key discards the encoding and column overrides of the previous file.
   const [{ file, fileKey }, setSelection] = useState({ file: null });
 
   return (

@@ -51,7 +51,7 @@ export default function LabelFormatsPage() {
             collection="label-formats"
             record={format}
             recordName={format.name}
-            consequence="After their next sync, terminals will stop reading labels with this format."
+            deactivationWarning="After their next sync, terminals will stop reading labels with this format."
           />
         )}
         emptyState={

@@ -1,6 +1,6 @@
 import EmptyState from '../../components/EmptyState.jsx';
 
-export default function NoResultsState({ icon, pluralNoun, filters }) {
+export default function NoResultsState({ icon, pluralNoun, filters = {} }) {
   return Object.values(filters).some(Boolean) ? (
     <EmptyState
       icon={icon}

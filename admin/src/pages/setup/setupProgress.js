@@ -1,4 +1,4 @@
-// The flags of GET /api/setup-checklist that are steps, in order.
+// The flags of GET /api/setup-checklist, in the order of their steps.
 export const SETUP_STEP_KEYS = [
   'hasCustomer',
   'hasStore',

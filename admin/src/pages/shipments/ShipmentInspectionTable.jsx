@@ -10,7 +10,7 @@ import NoResultsState from '../results/NoResultsState.jsx';
 const COLUMNS = [NUMBER_COLUMN, ...INSPECTION_DETAIL_COLUMNS];
 
 export default function ShipmentInspectionTable({ inspections }) {
-  const { filters, pagination } = useUrlFilters({});
+  const { pagination } = useUrlFilters({});
 
   return (
     <TableCard
@@ -23,7 +23,6 @@ export default function ShipmentInspectionTable({ inspections }) {
         <NoResultsState
           icon={mdiClipboardCheckOutline}
           pluralNoun="inspections"
-          filters={filters}
         />
       }
     />

@@ -44,7 +44,7 @@ export default function TerminalActions({ terminal }) {
         collection="terminals"
         record={terminal}
         recordName={terminal.name}
-        consequence="Its phone can no longer sync or send results."
+        deactivationWarning="Its phone can no longer sync or send results."
       />
     </>
   );

@@ -43,7 +43,7 @@ export default function AccountTable({ kind }) {
           collection={kind.collection}
           record={account}
           recordName={account.displayName}
-          consequence={kind.deactivationConsequence}
+          deactivationWarning={kind.deactivationWarning}
         />
       </>
     );

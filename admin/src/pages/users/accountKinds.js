@@ -7,7 +7,7 @@ export const USER_ACCOUNTS = {
   noun: 'user',
   loginIdLabel: 'User ID',
   hasRole: true,
-  deactivationConsequence:
+  deactivationWarning:
     'They can no longer log in online, sync or send results.',
 };
 
@@ -18,6 +18,6 @@ export const ADMIN_ACCOUNTS = {
   noun: 'admin',
   loginIdLabel: 'Admin ID',
   hasRole: false,
-  deactivationConsequence:
+  deactivationWarning:
     'They are logged out of this site and can’t log in again.',
 };
