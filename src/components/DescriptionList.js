@@ -1,15 +1,21 @@
 import { isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '../theme/typography';
 import AppText from './AppText';
 
 export default function DescriptionList({ items }) {
+  const hasOneColumn =
+    useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   return (
     <View style={styles.list}>
       {items.map(({ label, value, isFullWidth }) => (
         <View
           key={label}
-          style={[styles.item, isFullWidth && styles.fullWidthItem]}
+          style={[
+            styles.item,
+            (isFullWidth || hasOneColumn) && styles.fullWidthItem,
+          ]}
         >
           <AppText variant="secondary">{label}</AppText>
           {isValidElement(value) ? (

@@ -6,7 +6,7 @@ import {
   spacing,
   TOUCH_TARGET_SIZE,
 } from '../theme/spacing';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -24,9 +24,9 @@ export default function Notice({
   const content = (
     <>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="bodyBold" color={foreground} style={styles.message}>
+      <CompactText variant="bodyBold" color={foreground} style={styles.message}>
         {message}
-      </AppText>
+      </CompactText>
     </>
   );
 

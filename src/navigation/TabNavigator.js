@@ -71,6 +71,7 @@ export default function TabNavigator() {
 const styles = StyleSheet.create({
   badge: {
     backgroundColor: tones.orange.foreground,
+    end: -spacing.md,
     fontFamily: fonts.bold,
     fontWeight: 'normal',
   },

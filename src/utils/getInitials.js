@@ -1,9 +1,9 @@
-/** Returns the first character of the first two words: `Dock Operator` gives `DO`. */
+/** Returns up to two characters: `Dock Operator` gives `DO`, and `Operator` gives `OP`. */
 export function getInitials(displayName) {
-  return displayName
+  const words = displayName
     .trim()
-    .split(/\s+/, 2)
-    .map(word => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
+    .split(/\s+/)
+    .map(word => Array.from(word));
+  const characters = words.length > 1 ? words.map(word => word[0]) : words[0];
+  return characters.slice(0, 2).join('').toUpperCase();
 }

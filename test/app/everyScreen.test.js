@@ -10,7 +10,7 @@ import {
   startInspection,
   syncMasters,
 } from '../support/appSteps';
-import { buildMastersWithCountPlan } from '../scan/scanMasters';
+import { buildMastersWithCountPlan } from '../support/scanMasters';
 import { setSystemClock } from '../support/systemClock';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };

@@ -5,7 +5,6 @@ import {
   createWarehouse,
   startRealServer,
 } from '../reliability/support/realServer';
-import { readFixture } from '../scan/scanMasters';
 import { launchSyncedApp } from '../support/appDriver';
 import {
   pressButton,
@@ -13,6 +12,7 @@ import {
   sendResults,
   startInspection,
 } from '../support/appSteps';
+import { readFixture } from '../support/scanMasters';
 import { getStoreCases, scanLabels } from '../support/scanSteps';
 import { setSystemClock } from '../support/systemClock';
 import { buildItfBarcode, createScmCustomer } from './support/scmLabels';

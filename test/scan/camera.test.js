@@ -6,12 +6,12 @@ import {
   startInspection,
 } from '../support/appSteps';
 import { advanceTime, installFakeTimers } from '../support/fakeTimers';
+import { buildLabelReadMasters } from '../support/scanMasters';
 import {
   getTotalCases,
   launchScanScreen,
   listScans,
 } from '../support/scanSteps';
-import { buildLabelReadMasters } from './scanMasters';
 
 const FRAME_INTERVAL_MS = 100;
 

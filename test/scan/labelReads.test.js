@@ -1,6 +1,7 @@
 import { SCAN_RESULT_TITLES } from '@tallybay/domain';
 import labelReads from '../fixtures/label-reads.json';
 import { scanByKeyboard } from '../support/appSteps';
+import { buildLabelReadMasters } from '../support/scanMasters';
 import {
   getBanner,
   getBannerTitle,
@@ -8,7 +9,6 @@ import {
   launchScanScreen,
   listScans,
 } from '../support/scanSteps';
-import { buildLabelReadMasters } from './scanMasters';
 
 test.each(labelReads.inspections)(
   'gives every sample read of $customer its expected result',

@@ -1,12 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getButton, pressButton, scanByKeyboard } from '../support/appSteps';
+import { buildMastersWithLabelPlan } from '../support/scanMasters';
 import {
   getBannerTitle,
   getTotalCases,
   launchScanScreen,
   listScans,
 } from '../support/scanSteps';
-import { buildMastersWithLabelPlan } from './scanMasters';
 
 const PAGE_NAMES = ['Letters', 'Symbols', 'Digits'];
 

@@ -16,6 +16,12 @@ import {
 } from '../support/appSteps';
 import { buildMasters } from '../support/masterBuilders';
 import {
+  buildCountPlan,
+  buildMastersWithCountPlan,
+  buildMastersWithLabelPlan,
+  readPlannedLabels,
+} from '../support/scanMasters';
+import {
   buildLabels,
   getBanner,
   getBannerTitle,
@@ -25,12 +31,6 @@ import {
   listScans,
 } from '../support/scanSteps';
 import { setSystemClock } from '../support/systemClock';
-import {
-  buildCountPlan,
-  buildMastersWithCountPlan,
-  buildMastersWithLabelPlan,
-  readPlannedLabels,
-} from './scanMasters';
 
 function launchWithCountPlan(casesByStoreCode, labels) {
   return launchScanScreen({

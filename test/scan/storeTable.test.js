@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 import { scanByKeyboard } from '../support/appSteps';
+import { buildMastersWithStoreCount } from '../support/scanMasters';
 import { launchScanScreen } from '../support/scanSteps';
-import { buildMastersWithStoreCount } from './scanMasters';
 
 const ROW_HEIGHT = 52;
 const VIEWPORT = { width: 358, height: 5 * ROW_HEIGHT };

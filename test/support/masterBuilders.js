@@ -28,7 +28,7 @@ export function buildLabelFormat(overrides) {
   });
 }
 
-export function buildDocumentSetting(overrides) {
+function buildDocumentSetting(overrides) {
   return buildMaster({ ...createDefaultDocumentSetting('A4'), ...overrides });
 }
 

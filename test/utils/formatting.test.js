@@ -49,7 +49,7 @@ test.each([
 test.each([
   ['Dock Operator', 'DO'],
   ['  night shift lead ', 'NS'],
-  ['Operator', 'O'],
+  ['Operator', 'OP'],
   ['出荷\u3000担当', '出担'],
   ['𠮷 Dock', '𠮷D'],
   ['', ''],

@@ -70,7 +70,6 @@ export default function ScanResultBanner({ banner, isAwaitingEntry }) {
           color={palette.inverseText}
           adjustsFontSizeToFit
           numberOfLines={1}
-          style={styles.title}
           testID="scan-result-title"
         >
           {content.title}
@@ -101,6 +100,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   // The default line height of Japanese text would exceed BANNER_HEIGHT.
-  title: { lineHeight: 30 },
   detail: { lineHeight: 20 },
 });

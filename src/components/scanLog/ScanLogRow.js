@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme/palette';
 import { CARD_PADDING, spacing } from '../../theme/spacing';
 import { formatTimeWithSeconds } from '../../utils/formatDates';
-import AppText from '../AppText';
+import CompactText from '../CompactText';
 import Touchable from '../Touchable';
 import { getScanTitle } from './scanLogTexts';
 import ScanStatusChip from './ScanStatusChip';
@@ -18,25 +18,25 @@ function ScanLogRow({ scan, canDelete, onDelete, onSelect }) {
       style={styles.row}
     >
       <View style={styles.label}>
-        <AppText variant="bodyBold" numberOfLines={2} style={voidStyle}>
+        <CompactText variant="bodyBold" numberOfLines={2} style={voidStyle}>
           {getScanTitle(scan)}
-        </AppText>
-        <AppText
+        </CompactText>
+        <CompactText
           variant="secondary"
           ellipsizeMode="head"
           numberOfLines={1}
           style={voidStyle}
         >
           {scan.raw}
-        </AppText>
+        </CompactText>
       </View>
       <View style={styles.result}>
         <View>
           <ScanStatusChip status={scan.status} />
         </View>
-        <AppText variant="secondary">
+        <CompactText variant="secondary">
           {formatTimeWithSeconds(scan.scannedAt)}
-        </AppText>
+        </CompactText>
       </View>
     </Touchable>
   );

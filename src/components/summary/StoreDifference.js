@@ -1,15 +1,15 @@
 import { tones } from '../../theme/palette';
 import { describePlanDifference } from '../../utils/describeCases';
-import AppText from '../AppText';
+import CompactText from '../CompactText';
 
 export default function StoreDifference({ store }) {
   return (
-    <AppText
+    <CompactText
       variant="secondaryBold"
       color={tones.orange.foreground}
       testID={`store-difference-${store.code}`}
     >
       {describePlanDifference(store)}
-    </AppText>
+    </CompactText>
   );
 }

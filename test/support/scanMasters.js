@@ -7,7 +7,7 @@ import {
   buildMasters,
   buildShippingPlan,
   buildStore,
-} from '../support/masterBuilders';
+} from './masterBuilders';
 
 function buildStores(customer, storeCodes) {
   return storeCodes.map((code, sortOrder) =>
