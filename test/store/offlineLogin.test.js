@@ -1,6 +1,6 @@
 import { logIn, logOut, selectUser, watchNetworkStatus } from '../../src/store';
 import { setSystemClock } from '../support/systemClock';
-import { createLoggedOutPhone, holdNextRequest } from './support/phoneBuilders';
+import { createLoggedOutPhone } from './support/phoneBuilders';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -30,7 +30,7 @@ test.each([
 
 test('logs in offline after a timeout', async () => {
   const phone = await createLoggedOutPhone();
-  holdNextRequest(phone);
+  phone.server.setSwitches({ delayMs: DAY_MS });
   jest.useFakeTimers({
     advanceTimers: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],

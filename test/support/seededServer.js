@@ -1,6 +1,6 @@
 import { startInMemoryServer } from '../inMemoryServer/index.mjs';
 
-export const USERS_BY_ROLE = {
+const USERS_BY_ROLE = {
   operator: {
     loginId: 'op-014',
     password: 'operator-password',
