@@ -43,21 +43,18 @@ function postBytes(body, headers) {
   });
 }
 
-/** Sends all of an upload but its last byte, like a terminal that has lost its signal. */
+/** Sends only the start of a body, like a terminal that has lost its signal. */
 async function startStalledUpload(testContext, headers) {
-  const body = JSON.stringify(
-    buildUpload(warehouse, { shipDate: '2027-03-11' }),
-  );
   const request = http.request(UPLOAD_URL, {
     method: 'POST',
-    headers: { ...UPLOAD_HEADERS, 'Content-Length': body.length, ...headers },
+    headers: { ...UPLOAD_HEADERS, 'Content-Length': 1000, ...headers },
   });
   const responsePromise = once(request, 'response');
   testContext.after(() => {
-    request.end(body.at(-1));
-    return responsePromise;
+    request.destroy();
+    return Promise.allSettled([responsePromise]);
   });
-  await new Promise(resolve => request.write(body.slice(0, -1), resolve));
+  await new Promise(resolve => request.write('{"scans":[', resolve));
   return { responsePromise };
 }
 

@@ -11,19 +11,31 @@ export async function queryRow(database, sql, values) {
   return row;
 }
 
-/** Returns one page of `sql`, a SELECT with a unique ORDER BY and no LIMIT. */
+async function countRows(database, sql, values) {
+  // PostgreSQL would sort the subquery, and run the joins that only the order needs.
+  const unorderedSql = sql.slice(0, sql.lastIndexOf('ORDER BY'));
+  const { count } = await queryRow(
+    database,
+    `SELECT count(*) FROM (${unorderedSql}) AS matching_rows`,
+    values,
+  );
+  return count;
+}
+
+/** Returns one page of `sql`, a SELECT that ends with a unique ORDER BY. */
 export async function queryPage(database, sql, values, { page, pageSize }) {
   const items = await queryRows(
     database,
     `${sql} LIMIT $${values.length + 1} OFFSET $${values.length + 2}`,
     [...values, pageSize, (page - 1) * pageSize],
   );
-  const { totalCount } = await queryRow(
-    database,
-    `SELECT count(*) AS "totalCount" FROM (${sql}) AS matching_rows`,
-    values,
-  );
-  return { items, totalCount };
+  const isOnlyPage = page === 1 && items.length < pageSize;
+  return {
+    items,
+    totalCount: isOnlyPage
+      ? items.length
+      : await countRows(database, sql, values),
+  };
 }
 
 /** Returns the ILIKE pattern that matches `search` literally, at any offset. */

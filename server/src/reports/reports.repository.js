@@ -17,6 +17,14 @@ const NAME_JOINS = `
 const ROW_ORDER = `
   item.ship_date, customer.name, customer.id, store.sort_order, store.code, store.id`;
 
+// OFFSET 0 forces one index lookup per shipment. The planner would otherwise
+// read all of `table`, which grows with every day of history.
+function joinShipmentRows(table) {
+  return `CROSS JOIN LATERAL (
+    SELECT * FROM ${table} WHERE org_id = $1 AND shipment_id = shipment.id OFFSET 0
+  )`;
+}
+
 // $5 and $6 say whether days and stores get rows of their own.
 const SELECT_TOTALS = `
   SELECT ${NAME_COLUMNS}, item.cases, item."overlapCount", item."plannedCases",
@@ -31,8 +39,7 @@ const SELECT_TOTALS = `
       sum(total.missing_cases) AS "missingCases",
       sum(total.extra_cases) AS "extraCases"
     FROM (${FILTERED_SHIPMENTS}) shipment
-    JOIN shipment_stores total
-      ON total.org_id = $1 AND total.shipment_id = shipment.id
+    ${joinShipmentRows('shipment_stores')} total
     GROUP BY 1, 2, 3, 4
   ) item ${NAME_JOINS}
   ORDER BY ${ROW_ORDER}`;
@@ -43,8 +50,7 @@ const SELECT_MISSING_LABELS = `
     SELECT shipment.customer_id, shipment.ship_date, missing.shipment_id,
       missing.store_id, missing.label
     FROM (${FILTERED_SHIPMENTS}) shipment
-    JOIN shipment_missing_labels missing
-      ON missing.org_id = $1 AND missing.shipment_id = shipment.id
+    ${joinShipmentRows('shipment_missing_labels')} missing
   ) item ${NAME_JOINS}
   ORDER BY ${ROW_ORDER}, item.label`;
 

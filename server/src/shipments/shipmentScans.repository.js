@@ -8,6 +8,7 @@ const COUNTED_SCANS = `
 // The merge rule: a counted scan is an overlap when an earlier inspection in $2
 // has a counted scan with the same raw, or with the same store and serial.
 // Unlike a self-join, window functions stay fast when statistics are outdated.
+// With the windows in this order, the rows need no further sort by store_id.
 const MERGED_SCANS = `
   SELECT *, first_inspection_id <> inspection_id AS is_overlap
   FROM (
