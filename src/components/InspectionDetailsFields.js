@@ -2,10 +2,11 @@ import { MAX_MEMO_LENGTH } from '@tallybay/domain';
 import DateField from './DateField';
 import TextField from './TextField';
 
-const MEMO_LIMIT_HINT = `A memo holds up to ${MAX_MEMO_LENGTH} characters.`;
+const MEMO_LIMIT_HINT = `The limit is ${MAX_MEMO_LENGTH} characters.`;
 
 export default function InspectionDetailsFields({
   details,
+  memoLabel,
   onChange,
   DatePicker,
 }) {
@@ -18,7 +19,7 @@ export default function InspectionDetailsFields({
         DatePicker={DatePicker}
       />
       <TextField
-        label="Memo (optional)"
+        label={memoLabel}
         placeholder="Truck, route or handling notes"
         hint={details.memo.length >= MAX_MEMO_LENGTH ? MEMO_LIMIT_HINT : null}
         value={details.memo}

@@ -102,6 +102,7 @@ export default function NewInspectionScreen({ navigation }) {
           </FormField>
           <InspectionDetailsFields
             details={details}
+            memoLabel="Memo (optional)"
             onChange={setDetails}
             DatePicker={DatePicker}
           />

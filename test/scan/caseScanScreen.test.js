@@ -62,9 +62,7 @@ test('names the store and serial that Undo last voided', async () => {
 
   await pressButton('Undo last');
 
-  expect(getBannerTitle()).toHaveTextContent('Undone');
-  expect(getBanner()).toHaveTextContent(/012 Riverside/);
-  expect(getBanner()).toHaveTextContent(/case 000123/i);
+  expect(getBanner()).toHaveTextContent(/Undone.*Case 000123, 012 Riverside/);
 });
 
 test('disables Undo last while no case is counted', async () => {

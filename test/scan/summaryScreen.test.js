@@ -60,7 +60,7 @@ describe('an open inspection', () => {
     await pressButton('Edit date and notes');
     await pressButton(/Shipping date/);
     await act(async () => app.datePicker.selectDate('2030-03-04'));
-    await typeText('Memo (optional)', 'Truck 4, chilled');
+    await typeText('Notes', 'Truck 4, chilled');
     await pressButton('Save');
 
     expect(screen.getByText('Mar 4, 2030')).toBeOnTheScreen();
@@ -73,7 +73,7 @@ describe('an open inspection', () => {
   test('asks before discarding typed notes', async () => {
     await launchOpenSummary([]);
     await pressButton('Edit date and notes');
-    await typeText('Memo (optional)', 'Truck 4');
+    await typeText('Notes', 'Truck 4');
 
     await pressButton('Cancel');
     await pressButton('Keep editing');
@@ -84,7 +84,7 @@ describe('an open inspection', () => {
   test('keeps typed notes and shows the failure when they are not saved', async () => {
     const app = await launchOpenSummary([]);
     await pressButton('Edit date and notes');
-    await typeText('Memo (optional)', 'Truck 4');
+    await typeText('Notes', 'Truck 4');
     app.adapters.database.failWrite(1);
 
     await pressButton('Save');

@@ -36,6 +36,7 @@ export default function EditDetailsDialog({
     >
       <InspectionDetailsFields
         details={details}
+        memoLabel="Notes"
         onChange={setDetails}
         DatePicker={DatePicker}
       />
