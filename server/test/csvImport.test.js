@@ -55,7 +55,7 @@ for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
   });
 }
 
-for (const encoding of ['utf-8', 'utf-16', 'euc-jp']) {
+for (const encoding of ['utf-8', 'utf-16', 'cp932', 'euc-jp']) {
   test(`reads Japanese names in ${encoding}`, async () => {
     const content = iconv.encode(
       '店舗コード,店舗名\r\n8,駅前店\r\n21,東門店\r\n',
@@ -64,6 +64,16 @@ for (const encoding of ['utf-8', 'utf-16', 'euc-jp']) {
     assert.deepEqual(await readStores(content), [
       ['8', '駅前店'],
       ['21', '東門店'],
+    ]);
+  });
+}
+
+for (const encoding of ['utf-8', 'windows-1252']) {
+  test(`reads the only non-ASCII character of a ${encoding} file`, async () => {
+    const content = iconv.encode(`${CSV}\n30,Café Quarter`, encoding);
+    assert.deepEqual((await readStores(content)).at(-1), [
+      '30',
+      'Café Quarter',
     ]);
   });
 }
@@ -162,7 +172,7 @@ test('reports the detected encoding with a sample of non-ASCII text', async () =
   const { encoding, sheet } = await previewStores(
     readFixture('stores-cp932.csv'),
   );
-  assert.equal(encoding, 'Shift_JIS');
+  assert.equal(encoding, 'cp932');
   assert.equal(sheet.encodingSample, '店舗コード, 店舗名, 駅前店');
 });
 

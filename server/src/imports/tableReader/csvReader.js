@@ -1,5 +1,6 @@
-import chardet from 'chardet';
+import { MAX_IMPORT_FILE_BYTES } from '@tallybay/domain';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import {
   createTooManyRowsError,
@@ -12,9 +13,12 @@ import { createRow } from './rows.js';
 // In order of preference: names contain commas more often than the others.
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
-// xls, PDF and image files have these; no text export does.
-// eslint-disable-next-line no-control-regex
-const BINARY_CHARACTERS = /[\u0001-\u0003\u0005-\u0008]/;
+const ENCODING_DETECTION_OPTIONS = {
+  encodingEra: chardet.EncodingEra.MODERN_WEB,
+  // iconv-lite has no such name, and removes the byte order mark from utf-8.
+  excludeEncodings: ['utf-8-sig'],
+  maxBytes: MAX_IMPORT_FILE_BYTES,
+};
 
 // papaparse's own detection averages the field counts, so one title line makes
 // it reject the delimiter of a two-column table.
@@ -56,14 +60,15 @@ function parseRows(text) {
 }
 
 /** Returns `{ encoding, sheets }`, with the file's rows as one unnamed sheet. */
-export function readCsv(buffer, encoding = chardet.detect(buffer)) {
+export function readCsv(buffer, chosenEncoding) {
+  // The detected encoding is null for a binary file.
+  const encoding =
+    chosenEncoding ??
+    chardet.detect(buffer, ENCODING_DETECTION_OPTIONS).encoding;
   if (!iconv.encodingExists(encoding)) {
     throw createUnreadableFileError();
   }
   const text = iconv.decode(buffer, encoding);
-  if (BINARY_CHARACTERS.test(text)) {
-    throw createUnreadableFileError();
-  }
   const rows = parseRows(text.replace(/\r\n?/g, '\n'));
-  return { encoding, sheets: [{ name: null, rows }] };
+  return { encoding: encoding.toLowerCase(), sheets: [{ name: null, rows }] };
 }

@@ -22,6 +22,6 @@ export function createTooManyRowsError() {
 export function createUnreadableFileError() {
   return new FileError(
     'unreadableFile',
-    'The file is not a readable xlsx or CSV file. Open it in a spreadsheet program and save it as xlsx or CSV UTF-8, without a password.',
+    'The file is not a readable xlsx or CSV file, or it contains control characters. Open it in a spreadsheet program and save it as xlsx or CSV UTF-8, without a password.',
   );
 }
