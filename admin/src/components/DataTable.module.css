@@ -29,6 +29,10 @@
 
 /* On a phone, a row of four or more cells wraps, each under its column's title. */
 @media (width < 36em) {
+  .scrollArea [data-single-line] {
+    white-space: normal;
+  }
+
   .scrollArea:has(th:nth-child(4)) {
     thead {
       display: none;
@@ -50,7 +54,6 @@
       max-width: 100%;
       padding: 0.25rem 0.5rem;
       text-align: start;
-      white-space: normal;
     }
 
     [data-title]::before {

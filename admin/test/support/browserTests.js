@@ -28,7 +28,8 @@ function recordConsoleErrors(page, allowedStatuses) {
 
 async function resetPage(page) {
   await page.removeAllListeners();
-  await page.goto('about:blank');
+  // Unlike about:blank, a same-origin URL keeps the renderer process and its caches.
+  await page.goto('/favicon.svg');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().clearCookies();
   await page.setViewportSize(DESKTOP_VIEWPORT);
@@ -42,7 +43,7 @@ export function setUpBrowserTests({ environment, deviceScaleFactor } = {}) {
   let database;
   let server;
   let browser;
-  // The tests share one page, so Chromium compiles the scripts once.
+  // The tests share one page, because a new one doubles a short test's duration.
   let page;
 
   before(async () => {
