@@ -8,8 +8,9 @@ import {
   canReopenInspection,
   canSendInspection,
   getScanLimitStatus,
-  INSPECTION_STATES,
 } from '../index.js';
+
+const INSPECTION_STATES = ['open', 'closed', 'sent'];
 
 function listAllowedStates(isAllowed, { totalCases = 1, role = 'operator' }) {
   return INSPECTION_STATES.filter(state =>

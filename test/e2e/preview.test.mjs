@@ -15,6 +15,7 @@ const EXPECTED_COUNTS = [
   { code: '0002', cases: 1 },
 ];
 
+// The two tests share these and run in order: the second reopens the first's data.
 let database;
 let ports;
 let developmentProcess;
