@@ -32,23 +32,22 @@ export function initializeDatabase(database) {
   }
 }
 
-/** Deletes every row, for "Reset terminal". Scans and plan lines cascade. */
+/** Deletes every row, for "Reset terminal". */
 export function eraseDatabase(database) {
-  runInTransaction(database, () =>
-    database.execSync(`
-      DELETE FROM inspections;
-      DELETE FROM cancellations;
-      DELETE FROM shipping_plans;
-      DELETE FROM stores;
-      DELETE FROM customers;
-      DELETE FROM document_settings;
-      DELETE FROM label_formats;
-      DELETE FROM users;
-      DELETE FROM terminal;
-      DELETE FROM sync_state;
-      INSERT INTO sync_state (singleton) VALUES (1);
-    `),
+  const tables = database.getAllSync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
   );
+  // With foreign keys on, SQLite deletes row by row, which takes seconds and
+  // needs as much free storage as the database has.
+  database.execSync('PRAGMA foreign_keys = OFF');
+  try {
+    runInTransaction(database, () => {
+      tables.forEach(({ name }) => database.execSync(`DELETE FROM ${name}`));
+      database.execSync('INSERT INTO sync_state (singleton) VALUES (1)');
+    });
+  } finally {
+    database.execSync('PRAGMA foreign_keys = ON');
+  }
 }
 
 /** Deleted rows stay in the database and WAL files, and keep their size, until this runs. */

@@ -161,6 +161,16 @@ describe('resetTerminal', () => {
     ).toEqual([]);
   });
 
+  test('leaves foreign keys enforced', async () => {
+    const phone = await createSyncedPhone({ role: 'lead' });
+
+    await phone.dispatchOrThrow(resetTerminal());
+
+    expect(phone.database.getFirstSync('PRAGMA foreign_keys')).toEqual({
+      foreign_keys: 1,
+    });
+  });
+
   test('is followed by a full master sync', async () => {
     const phone = await createSyncedPhone({ role: 'lead' });
     await phone.dispatchOrThrow(resetTerminal());
