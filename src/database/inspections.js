@@ -9,6 +9,11 @@ const CARD_COLUMNS = `
 const INSPECTIONS_WITH_CUSTOMERS =
   'inspections JOIN customers ON customers.id = inspections.customer_id';
 
+const PLAN_JOIN = `
+  LEFT JOIN shipping_plans AS plans
+    ON plans.customer_id = inspections.customer_id
+   AND plans.ship_date = inspections.ship_date AND plans.active`;
+
 /** `planId` and `planKind` are null without a plan for the customer and shipDate. */
 export function findInspection(database, inspectionId) {
   return database.getFirstSync(
@@ -16,10 +21,18 @@ export function findInspection(database, inspectionId) {
             revision, scan_count AS scanCount, closed_at AS closedAt,
             sent_at AS sentAt, difference_reason AS differenceReason,
             plans.id AS planId, plans.kind AS planKind
-     FROM ${INSPECTIONS_WITH_CUSTOMERS}
-     LEFT JOIN shipping_plans AS plans
-       ON plans.customer_id = inspections.customer_id
-      AND plans.ship_date = inspections.ship_date AND plans.active
+     FROM ${INSPECTIONS_WITH_CUSTOMERS} ${PLAN_JOIN}
+     WHERE inspections.id = ?`,
+    [inspectionId],
+  );
+}
+
+/** Returns only the fields of findInspection that recording a scan needs. */
+export function findInspectionForScan(database, inspectionId) {
+  return database.getFirstSync(
+    `SELECT inspections.id, inspections.customer_id AS customerId, state,
+            scan_count AS scanCount, plans.id AS planId, plans.kind AS planKind
+     FROM inspections ${PLAN_JOIN}
      WHERE inspections.id = ?`,
     [inspectionId],
   );

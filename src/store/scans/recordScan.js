@@ -1,11 +1,15 @@
 import {
+  canEditInspection,
   classifyScan,
   getPlanWarning,
   getScanLimitStatus,
 } from '@tallybay/domain';
 import { v4 as createUuid } from 'uuid';
 import { createClassificationContext } from '../../database/classificationContext';
-import { getInspectionTotals } from '../../database/inspections';
+import {
+  findInspectionForScan,
+  getInspectionTotals,
+} from '../../database/inspections';
 import { insertScan } from '../../database/scans';
 import { getStoreRow } from '../../database/storeRows';
 import { runInTransaction } from '../../database/transaction';
@@ -14,11 +18,7 @@ import {
   scanCommitted,
   scanRefused,
 } from '../inspections/loadedInspectionSlice';
-import {
-  refuseUnless,
-  requireOpenInspection,
-  requireUser,
-} from '../preconditions';
+import { refuseUnless, requireUser } from '../preconditions';
 import { selectSettings } from '../settings/settingsSlice';
 import { buildFailureBanner, buildResultBanner } from './banners';
 
@@ -47,7 +47,9 @@ function findPlanWarning({ planKind }, { result, isPlannedLabel }, storeRow) {
 function classifyAndInsert(context, { inspectionId, raw, source, symbology }) {
   const { database } = context;
   const user = requireUser(context);
-  const inspection = requireOpenInspection(context, inspectionId);
+  const inspection = findInspectionForScan(database, inspectionId);
+  refuseUnless(inspection, 'inspectionNotFound');
+  refuseUnless(canEditInspection(inspection), 'inspectionNotOpen');
   const scan = classifyScan(
     { text: raw, symbology },
     createClassificationContext(database, inspection),
