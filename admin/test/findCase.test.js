@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CASE_SEARCH_SCAN_LIMIT } from '@tallybay/domain';
 import {
   buildScan,
   buildScans,
@@ -63,6 +64,21 @@ test('a repeated search finds a scan that has arrived since', async t => {
   await getButton(page, 'Find').click();
 
   await getRow(page, /HD0012000003/).waitFor();
+});
+
+test('a search that reaches the limit says how to see earlier shipments', async t => {
+  const session = await openSearch(t);
+  const { page, stores } = session;
+  const scans = Array.from({ length: CASE_SEARCH_SCAN_LIMIT }, () =>
+    buildScan(stores[0], 3),
+  );
+  await sendInspection(session, { scans });
+
+  await page.keyboard.type('000003\n');
+
+  await page
+    .getByText('For an earlier one, choose its shipping date')
+    .waitFor();
 });
 
 test('a result links to its scan in the inspection', async t => {

@@ -18,3 +18,7 @@ export const MAX_IMPORT_ROW_COUNT = 50000;
 
 // Terminals download the plans whose shipDate is at most this many days old.
 export const PLAN_SYNC_WINDOW_DAYS = 7;
+
+// Find a case omits earlier shipping dates once it has this many scans. A serial
+// such as 000001 can occur for every store on every day.
+export const CASE_SEARCH_SCAN_LIMIT = 100;

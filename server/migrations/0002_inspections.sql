@@ -76,6 +76,8 @@ CREATE TABLE scans (
   org_id uuid NOT NULL,
   inspection_id uuid NOT NULL,
   sequence_number integer NOT NULL,
+  -- A copy of the inspection's ship_date, for the two search indexes.
+  ship_date date NOT NULL,
   id uuid NOT NULL,
   raw text NOT NULL,
   -- raw_key and serial_key are the results of getLabelKey.
@@ -103,8 +105,8 @@ CREATE TABLE scans (
 -- A B-tree entry has at most 2704 bytes and a key can be longer, so these index
 -- a prefix. org_id is second so that the planner never prefers them to the
 -- primary key for reading an inspection.
-CREATE INDEX scans_by_raw ON scans (left(raw_key, 128), org_id);
-CREATE INDEX scans_by_serial ON scans (left(serial_key, 128), org_id);
+CREATE INDEX scans_by_raw ON scans (left(raw_key, 128), org_id, ship_date);
+CREATE INDEX scans_by_serial ON scans (left(serial_key, 128), org_id, ship_date);
 
 -- One row per stored revision, cancellations excepted. Rows never change, so a
 -- later revision can't alter the usage of a month that has been invoiced.

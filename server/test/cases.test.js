@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { CASE_SEARCH_SCAN_LIMIT } from '@tallybay/domain';
 import {
   addSecondTerminal,
   assertFields,
@@ -73,6 +74,43 @@ test('narrows a serial that is reused daily by shipping date', async () => {
   await sendInspection(warehouse, { shipDate: '2027-03-11' });
   const scans = await searchCases(warehouse, '000001', { from: '2027-03-11' });
   assert.deepEqual(selectFields(scans, 'shipDate'), [['2027-03-11']]);
+});
+
+test('lists a scan once when both its label and its serial match', async () => {
+  const { warehouse } = await createWarehouseWithScan({
+    raw: `00${SSCC}`,
+    serial: SSCC,
+  });
+  assert.equal((await searchCases(warehouse, SSCC)).length, 1);
+});
+
+/** Sends serial 000001 once on March 10, and `scanCount` times on March 11. */
+async function createWarehouseWithReusedSerial(scanCount) {
+  const warehouse = await createWarehouse(application);
+  const scans = Array.from({ length: scanCount }, () =>
+    buildScan(warehouse.stores[0], 1),
+  );
+  await sendInspection(warehouse);
+  await sendInspection(warehouse, { shipDate: '2027-03-11', scans });
+  return warehouse;
+}
+
+test('completes the date that reaches the limit, and omits earlier ones', async () => {
+  const scanCount = CASE_SEARCH_SCAN_LIMIT + 1;
+  const warehouse = await createWarehouseWithReusedSerial(scanCount);
+  const scans = await searchCases(warehouse, '000001', { pageSize: 1000 });
+  assert.deepEqual(
+    scans.map(scan => scan.shipDate),
+    Array(scanCount).fill('2027-03-11'),
+  );
+});
+
+test('applies the date filter before the limit', async () => {
+  const warehouse = await createWarehouseWithReusedSerial(
+    CASE_SEARCH_SCAN_LIMIT,
+  );
+  const scans = await searchCases(warehouse, '000001', { to: '2027-03-10' });
+  assert.deepEqual(selectFields(scans, 'shipDate'), [['2027-03-10']]);
 });
 
 test("does not find another organization's case", async () => {

@@ -68,7 +68,8 @@ export function upsertCancellation(client, session, upload) {
   );
 }
 
-export async function replaceScans(client, orgId, { id, userId, scans }) {
+export async function replaceScans(client, orgId, upload) {
+  const { id, shipDate, userId, scans } = upload;
   await client.query(
     'DELETE FROM scans WHERE org_id = $1 AND inspection_id = $2',
     [orgId, id],
@@ -76,13 +77,13 @@ export async function replaceScans(client, orgId, { id, userId, scans }) {
   await client.query(
     `INSERT INTO scans (org_id, inspection_id, sequence_number, id, raw, raw_key,
        label_format_id, store_id, serial, serial_key, result, void, source,
-       scanned_at, user_id, voided_at, voided_by_user_id)
+       scanned_at, user_id, voided_at, voided_by_user_id, ship_date)
      SELECT $1, $2, unnest($3::integer[]), unnest($4::uuid[]), unnest($5::text[]),
        unnest($6::text[]), unnest($7::uuid[]), unnest($8::uuid[]),
        unnest($9::text[]), unnest($10::text[]), unnest($11::text[]),
        unnest($12::boolean[]), unnest($13::text[]),
        to_timestamp(unnest($14::float8[])), unnest($15::uuid[]),
-       to_timestamp(unnest($16::float8[])), unnest($17::uuid[])`,
+       to_timestamp(unnest($16::float8[])), unnest($17::uuid[]), $18`,
     [
       orgId,
       id,
@@ -101,6 +102,7 @@ export async function replaceScans(client, orgId, { id, userId, scans }) {
       scans.map(scan => scan.userId ?? userId),
       scans.map(scan => scan.voidedAt),
       scans.map(scan => scan.voidedByUserId),
+      shipDate,
     ],
   );
 }

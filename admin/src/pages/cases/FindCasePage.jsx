@@ -1,9 +1,11 @@
 import { Card } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
+import { CASE_SEARCH_SCAN_LIMIT } from '@tallybay/domain';
 import { serializeParams } from '../../api/baseApi.js';
 import { useListRecordsQuery } from '../../api/collectionsApi.js';
 import EmptyState from '../../components/EmptyState.jsx';
 import FilterBar from '../../components/FilterBar.jsx';
+import Notice from '../../components/Notice.jsx';
 import PagedTable from '../../components/PagedTable.jsx';
 import PageHeader from '../../components/PageHeader.jsx';
 import ShipmentFilters from '../../components/ShipmentFilters.jsx';
@@ -87,6 +89,12 @@ export default function FindCasePage() {
         <CaseSearchForm search={filters.search} onSearch={findCase} />
         <ShipmentFilters filters={filters} onChange={setFilters} />
       </FilterBar>
+      {query.currentData?.totalCount >= CASE_SEARCH_SCAN_LIMIT && (
+        <Notice color="blue">
+          Many scans match, so only the latest shipments are listed. For an
+          earlier one, choose its shipping date.
+        </Notice>
+      )}
       {hasSearch ? (
         <PagedTable
           label="Scans"
