@@ -15,7 +15,7 @@ const EXPECTED_COUNTS = [
   { code: '0002', cases: 1 },
 ];
 
-// The two tests share these and run in order: the second reopens the first's data.
+// The tests share these and run in order: the later ones use the first one's data.
 let database;
 let ports;
 let developmentProcess;
@@ -75,15 +75,19 @@ async function logInAsPrinted(output) {
   await pressButton('Log in');
 }
 
+async function startInspection(customerLabel) {
+  await pressButton('New inspection');
+  await phone.getByRole('combobox', { name: 'Customer' }).click();
+  await pressButton(customerLabel);
+  await pressButton('Start scanning');
+}
+
 test('a first run takes a shipment from login through offline scanning to PostgreSQL', async () => {
   await logInAsPrinted(await openPreview());
   await phone.getByTestId('tab-Sync').click();
   await pressButton('Sync masters');
   await phone.getByTestId('tab-Home').click();
-  await pressButton('New inspection');
-  await phone.getByRole('combobox', { name: 'Customer' }).click();
-  await pressButton('Maple Foods (MAPLE)');
-  await pressButton('Start scanning');
+  await startInspection('Maple Foods (MAPLE)');
 
   await page.getByRole('switch', { name: 'Online' }).uncheck();
   await phone.getByRole('button', { name: 'Turn torch on' }).waitFor();
@@ -126,5 +130,22 @@ test('a second run keeps the data of the first, in the preview and in PostgreSQL
   assert.deepEqual(
     await queryDatabase(database.databaseUrl, 'SELECT code FROM organizations'),
     [{ code: 'NORTHDOCK' }],
+  );
+});
+
+test('the preview counts every label of a burst of real keystrokes', async () => {
+  await openPreview();
+  await startInspection('Harbor Drug (HARBOR)');
+  await phone.getByText('Ready for scanner').waitFor();
+
+  for (let serial = 100001; serial <= 100050; serial += 1) {
+    await page.keyboard.type(`HD110${serial}\n`);
+  }
+
+  await pressButton('Finish');
+  await pressButton('Close inspection');
+  assert.match(
+    await phone.getByTestId('dialog').innerText(),
+    /Close with 50 cases\?/,
   );
 });

@@ -11,7 +11,7 @@ import { createBrowserPdfExporter } from './browserPdfExporter';
 import { browserScanFeedback } from './browserScanFeedback';
 import { createBrowserStorage } from './browserStorage';
 import DocumentFrame from './DocumentFrame';
-import { typeLabel } from './keyboardWedge';
+import { convertTerminatorKeys, typeLabel } from './keyboardWedge';
 import { createPreviewCamera } from './previewCamera';
 import { suppressClickAfterDrag } from './touchEmulation';
 import './phone.css';
@@ -79,6 +79,7 @@ export async function createPreviewDevice() {
     PdfView,
   };
 
+  convertTerminatorKeys();
   suppressClickAfterDrag();
   blockRequestsWhileOffline();
   applyDeviceSettings(adapters);
