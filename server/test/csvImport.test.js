@@ -78,6 +78,14 @@ for (const encoding of ['utf-8', 'windows-1252']) {
   });
 }
 
+test('reads upper-case accented names in windows-1252', async () => {
+  const content = iconv.encode(
+    'STORE CODE;NAME\r\n012;CAFÉ MÜLLER\r\n013;OLD TOWN\r\n',
+    'windows-1252',
+  );
+  assert.deepEqual((await readStores(content))[0], ['012', 'CAFÉ MÜLLER']);
+});
+
 const INVALID_ROWS = {
   'an empty code': [',North', /store code is empty/],
   'an empty name': ['21,', /store name is empty/],

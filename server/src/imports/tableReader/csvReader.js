@@ -14,9 +14,21 @@ import { createRow } from './rows.js';
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const ENCODING_DETECTION_OPTIONS = {
-  encodingEra: chardet.EncodingEra.MODERN_WEB,
-  // iconv-lite has no such name, and removes the byte order mark from utf-8.
-  excludeEncodings: ['utf-8-sig'],
+  // With every encoding, upper-case Western names are detected as Arabic or Thai.
+  includeEncodings: [
+    'ascii',
+    'utf-8',
+    'utf-16',
+    'utf-16-le',
+    'utf-16-be',
+    'cp932',
+    'euc-jp',
+    'cp949',
+    'gb18030',
+    'windows-1250',
+    'windows-1251',
+    'windows-1252',
+  ],
   maxBytes: MAX_IMPORT_FILE_BYTES,
 };
 
