@@ -1,3 +1,4 @@
+export * from './src/checkDigits.js';
 export * from './src/countFormatting.js';
 export * from './src/documentSettings.js';
 export * from './src/enumerations.js';

@@ -1,3 +1,4 @@
+import { appendCheckDigit } from './checkDigits.js';
 import { getFieldRanges, parseLabel } from './labelParsing.js';
 import { normalizeStoreCode } from './normalization.js';
 
@@ -13,15 +14,6 @@ function writeField(text, { start, end }, value) {
   return (
     text.slice(0, start) + value.padStart(end - start, '0') + text.slice(end)
   );
-}
-
-function writeEan13CheckDigit(text) {
-  const payload = text.slice(0, EAN13_LENGTH - 1);
-  const weightedSum = [...payload].reduce(
-    (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 1 : 3),
-    0,
-  );
-  return payload + ((10 - (weightedSum % 10)) % 10);
 }
 
 /**
@@ -42,7 +34,7 @@ export function buildSampleLabel(labelFormat, { storeCode, sequenceNumber }) {
   text = writeField(text, ranges.storeCode, storeCodeKey);
   text = prefix + text.slice(prefix.length);
   if (isEan13) {
-    text = writeEan13CheckDigit(text);
+    text = appendCheckDigit(text.slice(0, EAN13_LENGTH - 1));
   }
 
   const parsedLabel = parseLabel(text, [labelFormat]);

@@ -1,5 +1,6 @@
 // A program that treats a label as a number changes its digits. One real label
 // can look like that by chance, but not every label of a file.
+import { appendCheckDigit } from '@tallybay/domain';
 import { createRoundedError, createValueError } from './cellValues.js';
 
 const ZEROS_AFTER_15_DIGITS = /^0*[1-9]\d{14}0{2,}$/;
@@ -9,12 +10,8 @@ function isSsccWithOptionalZero(label) {
   if (!/^\d{17,18}$/.test(label)) {
     return false;
   }
-  // The GS1 check digit makes this sum a multiple of 10.
-  const weightedSum = [...label.padStart(SSCC_LENGTH, '0')].reduce(
-    (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1),
-    0,
-  );
-  return weightedSum % 10 === 0;
+  const sscc = label.padStart(SSCC_LENGTH, '0');
+  return appendCheckDigit(sscc.slice(0, -1)) === sscc;
 }
 
 /** Returns `checkLabel(label)`, which throws for a label of `records` that has lost digits. */
