@@ -30,14 +30,19 @@ export function requireIdleMasterSync({ getState }) {
   refuseUnless(!selectMasterSync(getState()).isSyncing, 'syncInProgress');
 }
 
-export function requireInspection({ database }, inspectionId) {
-  const inspection = findInspection(database, inspectionId);
+/** `findRow(database, inspectionId)` determines which fields are returned. */
+export function requireInspection(
+  { database },
+  inspectionId,
+  findRow = findInspection,
+) {
+  const inspection = findRow(database, inspectionId);
   refuseUnless(inspection, 'inspectionNotFound');
   return inspection;
 }
 
-export function requireOpenInspection(context, inspectionId) {
-  const inspection = requireInspection(context, inspectionId);
+export function requireOpenInspection(context, inspectionId, findRow) {
+  const inspection = requireInspection(context, inspectionId, findRow);
   refuseUnless(canEditInspection(inspection), 'inspectionNotOpen');
   return inspection;
 }

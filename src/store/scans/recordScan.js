@@ -1,5 +1,4 @@
 import {
-  canEditInspection,
   classifyScan,
   getPlanWarning,
   getScanLimitStatus,
@@ -18,7 +17,11 @@ import {
   scanCommitted,
   scanRefused,
 } from '../inspections/loadedInspectionSlice';
-import { refuseUnless, requireUser } from '../preconditions';
+import {
+  refuseUnless,
+  requireOpenInspection,
+  requireUser,
+} from '../preconditions';
 import { selectSettings } from '../settings/settingsSlice';
 import { buildFailureBanner, buildResultBanner } from './banners';
 
@@ -47,9 +50,11 @@ function findPlanWarning({ planKind }, { result, isPlannedLabel }, storeRow) {
 function classifyAndInsert(context, { inspectionId, raw, source, symbology }) {
   const { database } = context;
   const user = requireUser(context);
-  const inspection = findInspectionForScan(database, inspectionId);
-  refuseUnless(inspection, 'inspectionNotFound');
-  refuseUnless(canEditInspection(inspection), 'inspectionNotOpen');
+  const inspection = requireOpenInspection(
+    context,
+    inspectionId,
+    findInspectionForScan,
+  );
   const scan = classifyScan(
     { text: raw, symbology },
     createClassificationContext(database, inspection),
