@@ -16,13 +16,7 @@ function getCellProps({ isNumeric, isActions, isSingleLine }) {
  * Each of `columns` is `{ title, renderCell, width, isNumeric, isActions,
  * isSingleLine }`. With `getRowLink`, the first cell is the row's link.
  */
-export default function DataTable({
-  label,
-  columns,
-  rows,
-
-  getRowLink,
-}) {
+export default function DataTable({ label, columns, rows, getRowLink }) {
   const navigate = useNavigate();
 
   function handleRowClick(event, row) {
